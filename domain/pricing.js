@@ -70,10 +70,13 @@ export function applyQuantities(quote, quantities) {
 
 /** Prices a BookingInput. `addOns` holds each bookable `{ addOnId, name, unitPrice, unitBasis }`. */
 export function calculateQuote(bookingInput, { nightlyRate, addOns }) {
-  const { rooms, guests } = bookingInput;
+  const { rooms } = bookingInput;
+  const guestCount = bookingInput.guests.length;
   const nights = countNights(bookingInput);
   const quote = {
     nights,
+    rooms,
+    guestCount,
     nightlyRate,
     roomTotal: calculateRoomTotal({ nightlyRate, nights, rooms }),
     addOns: addOns.map(({ addOnId, name, unitPrice, unitBasis }) => ({
@@ -81,7 +84,7 @@ export function calculateQuote(bookingInput, { nightlyRate, addOns }) {
       name,
       unitPrice,
       unitBasis,
-      stayUnits: countStayUnits(unitBasis, { nights, rooms, guestCount: guests.length }),
+      stayUnits: countStayUnits(unitBasis, { nights, rooms, guestCount }),
     })),
   };
   return applyQuantities(quote, indexQuantities(bookingInput.addOns));

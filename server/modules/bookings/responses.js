@@ -12,6 +12,8 @@ import {
 
 const totalFields = {
   nights: z.int(),
+  rooms: z.int(),
+  guestCount: z.int(),
   nightlyRate: amountField,
   roomTotal: amountField,
   addOnTotal: amountField,
@@ -54,14 +56,12 @@ export const bookingRowResponse = z.object({
   reference: z.string(),
   status: z.enum(BOOKING_STATUSES),
   ...namedReferenceFields,
-  rooms: z.int(),
   checkIn: dateField,
   checkOut: dateField,
   ...totalFields,
   chargedAmount: amountField.describe('Debits less refunds'),
   refundAmount: amountField.nullable().describe('Null unless cancelled with a settled refund'),
   leadGuestName: z.string(),
-  guestCount: z.int(),
   createdBy: idField,
   createdAt: timestampField,
   updatedAt: timestampField,
