@@ -1,0 +1,50 @@
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+import { colors, radius, shadows, spacing } from '../constants/theme';
+import Button from './Button';
+import Column from './Column';
+import IconCircle from './IconCircle';
+import Row from './Row';
+import Text from './Text';
+
+function renderToast({ isVisible, text1, text2, props: { onRetry } }, appearance) {
+  if (!isVisible) return null;
+  return (
+    <Row role="alert" gap="md" style={styles.toast}>
+      <IconCircle {...appearance} />
+      <Column shouldGrow>
+        <Text variant="label">{text1}</Text>
+        {Boolean(text2) && (
+          <Text variant="caption" color="textMuted">
+            {text2}
+          </Text>
+        )}
+      </Column>
+      {onRetry && <Button variant="text" label="Retry" isOnlineOnly onPress={onRetry} />}
+    </Row>
+  );
+}
+
+const TOAST_CONFIG = {
+  success: (toast) => renderToast(toast, { icon: 'check', tone: 'brand' }),
+  warning: (toast) => renderToast(toast, { icon: 'alert-outline', tone: 'warning' }),
+  error: (toast) => renderToast(toast, { icon: 'alert-circle-outline', tone: 'danger' }),
+};
+
+/** Toasts appear in the host that mounted last. A sheet has its own, as it covers the root's. */
+export default function ToastHost() {
+  const insets = useSafeAreaInsets();
+  return <Toast config={TOAST_CONFIG} topOffset={insets.top + spacing.sm} />;
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    alignSelf: 'stretch',
+    marginHorizontal: spacing.lg,
+    padding: spacing.md,
+    borderRadius: radius.card,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.raised,
+  },
+});
