@@ -1,0 +1,13 @@
+import { AccessibilityInfo, Share } from 'react-native';
+import { authSessionAdapters } from './authSession';
+import DatePicker from './DatePicker';
+import OptionPicker from './OptionPicker';
+
+export const nativeAdapters = {
+  DatePicker,
+  OptionPicker,
+  queueAnnouncement: (message) =>
+    AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true }),
+  shareText: (message) => Share.share({ message }),
+  ...authSessionAdapters,
+};
