@@ -1,0 +1,95 @@
+import { useNavigation } from '@react-navigation/native';
+import { calculateFunding } from '@wakala/domain/wallet';
+import RequoteSheet from '../../components/booking/RequoteSheet';
+import WalletStrip from '../../components/booking/WalletStrip';
+import Header from '../../components/Header';
+import Screen from '../../components/Screen';
+import QueryView from '../../components/states/QueryView';
+import useBlockBack from '../../hooks/useBlockBack';
+import usePollingOptions from '../../hooks/usePollingOptions';
+import { useGetAgencyQuery } from '../../services/api/agenciesApi';
+import { isRefusal } from '../../utils/failures';
+import ConfirmFooter from './ConfirmFooter';
+import DraftAddOnList from './DraftAddOnList';
+import QuotePlaceholder from './QuotePlaceholder';
+import useDraftField from './useDraftField';
+import useDraftQuote from './useDraftQuote';
+import useDraftSubmission from './useDraftSubmission';
+
+const WALLET_POLLING_INTERVAL_MS = 5000;
+
+export default function ConfirmDraft({ draftId, stay }) {
+  const navigation = useNavigation();
+  const quote = useDraftField(draftId, 'quote');
+  const isOutcomeUnknown = useDraftField(draftId, 'isOutcomeUnknown');
+  const agencyQuery = useGetAgencyQuery(
+    stay.agencyId,
+    usePollingOptions(WALLET_POLLING_INTERVAL_MS),
+  );
+  const { quoteQuery, showQuote, hasRemovedAddOns, requote, closeRequote } = useDraftQuote(
+    draftId,
+    stay,
+  );
+  const submission = useDraftSubmission(draftId, { onPriceChanged: showQuote });
+  useBlockBack(submission.isSubmitting);
+
+  function editStay() {
+    if (!submission.isSubmitting) navigation.popTo('NewBooking', { draftId });
+  }
+
+  function acceptRequote() {
+    closeRequote();
+    submission.submit(requote.action);
+  }
+
+  function renderRequoteSheet(wallet) {
+    const isConfirming = requote.action === 'confirm';
+    const canAccept =
+      !isConfirming || calculateFunding(wallet, requote.quote.grandTotal).isSufficient;
+    return (
+      <RequoteSheet
+        previousQuote={requote.previousQuote}
+        quote={requote.quote}
+        acceptLabel={isConfirming ? 'Accept and confirm' : 'Accept and save'}
+        canAccept={canAccept}
+        onAccept={acceptRequote}
+        onClose={closeRequote}
+      >
+        {!canAccept && <WalletStrip wallet={wallet} amount={requote.quote.grandTotal} />}
+      </RequoteSheet>
+    );
+  }
+
+  // An unanswered attempt can be retried even if the stay can no longer be quoted.
+  const canSubmit = quote && (isOutcomeUnknown || !isRefusal(quoteQuery.error));
+  const subtitle = [agencyQuery.currentData?.name, 'Step 2 of 2'].filter(Boolean).join(' · ');
+  return (
+    <Screen>
+      <Header title="Confirm booking" subtitle={subtitle} />
+      {canSubmit ? (
+        <QueryView query={agencyQuery}>
+          {(wallet) => (
+            <>
+              <DraftAddOnList
+                draftId={draftId}
+                quote={quote}
+                isDisabled={submission.isSubmitting}
+                hasRemovedAddOns={hasRemovedAddOns}
+                onEditStay={editStay}
+              />
+              <ConfirmFooter
+                draftId={draftId}
+                quote={quote}
+                wallet={wallet}
+                submission={submission}
+              />
+              {requote && renderRequoteSheet(wallet)}
+            </>
+          )}
+        </QueryView>
+      ) : (
+        <QuotePlaceholder quoteQuery={quoteQuery} onEditStay={editStay} />
+      )}
+    </Screen>
+  );
+}

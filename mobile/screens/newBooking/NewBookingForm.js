@@ -1,0 +1,85 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useDispatch, useSelector } from 'react-redux';
+import AgencyField from '../../components/forms/AgencyField';
+import DiscardGuard from '../../components/forms/DiscardGuard';
+import Notice from '../../components/Notice';
+import ScrollContent from '../../components/ScrollContent';
+import OfflineBanner from '../../components/states/OfflineBanner';
+import RoomTotalFooter from '../../components/stay/RoomTotalFooter';
+import StayFields from '../../components/stay/StayFields';
+import useStayForm from '../../components/stay/useStayForm';
+import usePermission from '../../hooks/usePermission';
+import { useGetAgencyQuery } from '../../services/api/agenciesApi';
+import { useGetHotelQuery } from '../../services/api/hotelsApi';
+import { draftRemoved, selectDraft, stayEdited } from '../../store/bookingDraftsSlice';
+import { describeFailure } from '../../utils/failures';
+
+/** An unanswered draft cannot be discarded: its idempotency key prevents a second booking. */
+function hasDiscardableInput(draft) {
+  if (!draft || draft.isOutcomeUnknown) return false;
+  return draft.stay.checkIn !== '' || draft.stay.guests.some((guest) => guest.fullName !== '');
+}
+
+/** Returns the active room types, with `nightlyRate` only once it is known for the agency and date. */
+function useRoomTypeRates(hotel, { agencyId, checkIn }) {
+  const { currentData } = useGetHotelQuery(
+    { hotelId: hotel.id, agencyId, checkIn },
+    { skip: !agencyId },
+  );
+  const roomTypes =
+    currentData?.roomTypes ??
+    hotel.roomTypes.map((roomType) => ({ ...roomType, nightlyRate: null }));
+  return roomTypes.filter((roomType) => roomType.active);
+}
+
+export default function NewBookingForm({ draftId, hotel, initialStay, isAgencyFixed }) {
+  const navigation = useNavigation();
+  const dispatch = useDispatch();
+  const isFocused = useIsFocused();
+  const canChooseAgency = usePermission('viewAllAgencies') && !isAgencyFixed;
+  const isDirty = useSelector((state) => hasDiscardableInput(selectDraft(state, draftId)));
+
+  function openConfirm(stay) {
+    dispatch(stayEdited({ draftId, stay }));
+    navigation.navigate('ConfirmBooking', { draftId });
+  }
+
+  const { form, submitStay } = useStayForm({
+    roomTypes: hotel.roomTypes.filter((roomType) => roomType.active),
+    initialStay,
+    onSubmit: openConfirm,
+  });
+  const [agencyId, checkIn] = useWatch({ control: form.control, name: ['agencyId', 'checkIn'] });
+  const roomTypes = useRoomTypeRates(hotel, { agencyId, checkIn });
+  const { currentData: agency } = useGetAgencyQuery(agencyId, { skip: !agencyId });
+
+  const { subscribe } = form;
+  useEffect(() => {
+    if (!isFocused) return undefined;
+    // The store freezes what it is given, and the form mutates its values.
+    const saveStay = ({ values }) =>
+      dispatch(stayEdited({ draftId, stay: structuredClone(values) }));
+    return subscribe({ formState: { values: true }, callback: saveStay });
+  }, [subscribe, dispatch, draftId, isFocused]);
+
+  return (
+    <>
+      <ScrollContent>
+        <OfflineBanner />
+        {agency?.status === 'suspended' && (
+          <Notice tone="danger" {...describeFailure({ code: 'AGENCY_SUSPENDED' })} />
+        )}
+        <StayFields form={form} roomTypes={roomTypes}>
+          {canChooseAgency && <AgencyField form={form} />}
+        </StayFields>
+      </ScrollContent>
+      <RoomTotalFooter form={form} roomTypes={roomTypes} onContinue={submitStay} />
+      <DiscardGuard
+        isDirty={isDirty && isFocused}
+        onDiscard={() => dispatch(draftRemoved({ draftId }))}
+      />
+    </>
+  );
+}
