@@ -1,3 +1,5 @@
+// launchApp unmounts the app itself, after each test.
+import '@testing-library/react-native/dont-cleanup-after-each';
 import 'react-native-gesture-handler/jestSetup';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
