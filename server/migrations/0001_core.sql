@@ -53,6 +53,7 @@ CREATE TABLE session_tokens (
   user_id bigint NOT NULL REFERENCES users
 );
 CREATE INDEX session_tokens_user_index ON session_tokens (user_id, session_id);
+CREATE INDEX session_tokens_expiry_index ON session_tokens (refresh_expires_at);
 
 -- rate-limiter-flexible defines these columns. expire is in milliseconds since the epoch.
 CREATE TABLE sign_in_throttles (
@@ -212,6 +213,9 @@ CREATE TABLE cancellations (
   at timestamptz NOT NULL,
   CHECK ((penalty IS NULL) = (refund_amount IS NULL))
 );
+CREATE INDEX cancellations_debited_index ON cancellations (at, booking_id) WHERE is_debited;
+CREATE INDEX cancellations_awaiting_index ON cancellations (at, booking_id)
+  WHERE refund_amount IS NULL;
 
 -- A reference number is a sequence value minus the value at the day's first booking. A counter row
 -- for each day would make every agency's confirm wait for the same row lock.
