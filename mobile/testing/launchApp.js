@@ -1,5 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
-import { cleanup, render, screen, waitFor } from '@testing-library/react-native';
+import { cleanupAsync, render, screen, waitFor } from '@testing-library/react-native';
 import axios from 'axios';
 import * as Linking from 'expo-linking';
 import { AppState } from 'react-native';
@@ -31,7 +31,8 @@ async function closeApp() {
   if (!runningApp) return;
   const { store, network } = runningApp;
   runningApp = null;
-  cleanup();
+  screen.unmount();
+  await cleanupAsync();
   store.persistor.pause();
   await store.persistor.flush();
   await network.disconnect();
