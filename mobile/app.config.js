@@ -1,3 +1,4 @@
+const { AndroidConfig, withAndroidManifest } = require('expo/config-plugins');
 const { version } = require('./package.json');
 
 const APP_IDENTIFIER = 'com.wakala.app';
@@ -13,6 +14,15 @@ function readApiUrl() {
   return apiUrl?.replace(/\/+$/, '');
 }
 
+/** The app is in English. Android would mirror its layout on a phone that is set to Arabic. */
+function disableRightToLeftLayout(config) {
+  return withAndroidManifest(config, (manifestConfig) => {
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(manifestConfig.modResults);
+    application.$['android:supportsRtl'] = 'false';
+    return manifestConfig;
+  });
+}
+
 module.exports = () => ({
   name: 'Wakala',
   slug: 'wakala',
@@ -23,7 +33,13 @@ module.exports = () => ({
   userInterfaceStyle: 'light',
   primaryColor: BRAND_COLOR,
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: APP_IDENTIFIER, config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: APP_IDENTIFIER,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
+  },
   android: {
     package: APP_IDENTIFIER,
     // The cache holds guest names and wallet balances.
@@ -41,6 +57,9 @@ module.exports = () => ({
     ],
   },
   plugins: [
+    disableRightToLeftLayout,
+    // The iOS 27 SDK requires the scene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-splash-screen',
