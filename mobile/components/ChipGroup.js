@@ -1,28 +1,32 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { colors, radius, sizes, spacing } from '../constants/theme';
-import Text from './Text';
-import Touchable from './Touchable';
+import { useEffect, useRef, useState } from 'react';
+import { ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native';
+import { spacing } from '../constants/theme';
+import Chip from './Chip';
 
 /** A single choice among `{ value, label }` options. It scrolls edge to edge, unless `canWrap`. */
 export default function ChipGroup({ label, options, value, onChange, canWrap }) {
-  const chips = options.map((option) => {
-    const isSelected = option.value === value;
-    return (
-      <Touchable
-        key={option.value}
-        role="radio"
-        aria-checked={isSelected}
-        onPress={() => onChange(option.value)}
-        style={styles.target}
-      >
-        <View style={[styles.chip, isSelected && styles.selectedChip]}>
-          <Text weight="medium" color={isSelected ? 'onBrand' : 'text'}>
-            {option.label}
-          </Text>
-        </View>
-      </Touchable>
-    );
-  });
+  const { width: windowWidth } = useWindowDimensions();
+  const scrollViewRef = useRef(null);
+  const [centersByValue, setCentersByValue] = useState({});
+
+  const selectedCenter = centersByValue[value] ?? 0;
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({ x: Math.max(selectedCenter - windowWidth / 2, 0) });
+  }, [selectedCenter, windowWidth]);
+
+  function recordCenter(optionValue, { x, width }) {
+    setCentersByValue((centers) => ({ ...centers, [optionValue]: x + width / 2 }));
+  }
+
+  const chips = options.map((option) => (
+    <Chip
+      key={option.value}
+      label={option.label}
+      isSelected={option.value === value}
+      onPress={() => onChange(option.value)}
+      onLayout={({ nativeEvent }) => recordCenter(option.value, nativeEvent.layout)}
+    />
+  ));
 
   if (canWrap) {
     return (
@@ -33,6 +37,7 @@ export default function ChipGroup({ label, options, value, onChange, canWrap }) 
   }
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       role="radiogroup"
       aria-label={label}
@@ -50,15 +55,4 @@ const styles = StyleSheet.create({
   wrapping: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   scroller: { flexGrow: 0, marginHorizontal: -spacing.lg, marginVertical: -spacing.xs },
   scrollerContent: { gap: spacing.sm, paddingHorizontal: spacing.lg },
-  target: { minHeight: sizes.touchTarget, justifyContent: 'center' },
-  chip: {
-    minHeight: 36,
-    justifyContent: 'center',
-    paddingHorizontal: spacing.lg,
-    borderWidth: 1,
-    borderColor: colors.divider,
-    borderRadius: radius.pill,
-    backgroundColor: colors.surface,
-  },
-  selectedChip: { borderColor: colors.brand, backgroundColor: colors.brand },
 });

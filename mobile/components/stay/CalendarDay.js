@@ -1,19 +1,20 @@
 import { formatDate } from '@wakala/domain/dates';
 import { StyleSheet, View } from 'react-native';
-import { colors, radius, sizes } from '../../constants/theme';
+import { colors, radius, sizes, tones } from '../../constants/theme';
 import Text from '../Text';
 import Touchable from '../Touchable';
 
-function getTextColor({ isCheckIn, isCheckOut, isInRange, isToday, isSelectable }) {
-  if (isCheckIn || isCheckOut) return 'onBrand';
+function getTextColor({ isRangeStart, isRangeEnd, isInRange, isToday, isSelectable, tone }) {
+  if (isRangeStart || isRangeEnd) return 'onBrand';
   if (!isSelectable) return 'textDisabled';
+  if (tone) return tones[tone].foreground;
   return isInRange || isToday ? 'brand' : 'text';
 }
 
-/** The `dayComponent` of the stay calendar. `marking` comes from describeCalendarDay. */
+/** One day of a RangeCalendar. `marking.tone` is an optional key of the theme's tones. */
 export default function CalendarDay({ date, marking = {}, onPress }) {
-  const { isCheckIn, isCheckOut, isInRange, isToday, isClosed, isSelectable } = marking;
-  const isSelected = isCheckIn || isInRange;
+  const { isRangeStart, isRangeEnd, isInRange, isToday, isClosed, isSelectable, tone } = marking;
+  const isSelected = isRangeStart || isInRange;
   const dateText = formatDate(date.dateString, 'EEEE d MMMM yyyy');
   return (
     <Touchable
@@ -24,9 +25,17 @@ export default function CalendarDay({ date, marking = {}, onPress }) {
       style={styles.cell}
     >
       {isInRange && (
-        <View style={[styles.band, isCheckIn && styles.bandStart, isCheckOut && styles.bandEnd]} />
+        <View
+          style={[styles.band, isRangeStart && styles.bandStart, isRangeEnd && styles.bandEnd]}
+        />
       )}
-      <View style={[styles.disc, (isCheckIn || isCheckOut) && styles.selectedDisc]}>
+      <View
+        style={[
+          styles.disc,
+          tone && { backgroundColor: colors[tones[tone].background] },
+          (isRangeStart || isRangeEnd) && styles.selectedDisc,
+        ]}
+      >
         <Text
           variant="subtitle"
           weight={isSelected || isToday ? 'bold' : 'regular'}

@@ -9,7 +9,7 @@ import Text from '../Text';
 
 const WEEKDAY_NAMES = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
 
-/** The `customHeader` of the stay calendar. The library passes `month` as an XDate. */
+/** The `customHeader` of a RangeCalendar. The library passes `month` as an XDate. */
 export default function CalendarHeader({ month, addMonth }) {
   const { businessDate } = useCurrentUser();
   const yearMonth = month.toString('yyyy-MM');

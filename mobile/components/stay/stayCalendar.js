@@ -33,8 +33,8 @@ export function selectStayDate(range, date, rules) {
 export function describeCalendarDay(date, range, rules) {
   return {
     isToday: date === rules.businessDate,
-    isCheckIn: date === range.checkIn,
-    isCheckOut: date === range.checkOut,
+    isRangeStart: date === range.checkIn,
+    isRangeEnd: date === range.checkOut,
     isInRange: date >= range.checkIn && date <= range.checkOut,
     isClosed: date >= rules.businessDate && isNightClosed(date, rules),
     isSelectable: canCheckIn(date, rules) || canCheckOut(date, range, rules),
