@@ -15,3 +15,14 @@ export function findAgencyPage(db, { agencyId, search, cursor, limit }) {
     limit,
   );
 }
+
+/** Serializes the transactions that give an agency the name `searchText`. */
+export function lockAgencyName(db, searchText) {
+  return db.queryRows(
+    sql`SELECT pg_advisory_xact_lock(hashtext('agencies'), hashtext(${searchText}))`,
+  );
+}
+
+export function findAgencyByName(db, searchText) {
+  return db.queryRow(sql`SELECT * FROM agencies WHERE search_text = ${searchText} LIMIT 1`);
+}

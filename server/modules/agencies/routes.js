@@ -1,9 +1,12 @@
-import { agencyListQuerySchema } from '@wakala/domain/schemas/agencies';
+import {
+  agencyListQuerySchema,
+  createAgencySchema,
+  updateAgencySchema,
+} from '@wakala/domain/schemas/agencies';
 import { idParamsSchema } from '@wakala/domain/schemas/common';
 import { createPageResponse } from '../../responseSchemas.js';
-import { getAgency } from './access.js';
-import { agencyResponse } from './responses.js';
-import { listAgencies } from './service.js';
+import { agencyDetailResponse, agencyResponse } from './responses.js';
+import { createAgency, getAgencyDetail, listAgencies, updateAgency } from './service.js';
 
 export default async function registerAgencyRoutes(server) {
   server.get(
@@ -22,8 +25,33 @@ export default async function registerAgencyRoutes(server) {
     '/agencies/:id',
     {
       config: { permission: 'viewAgency' },
-      schema: { params: idParamsSchema, response: { 200: agencyResponse } },
+      schema: { params: idParamsSchema, response: { 200: agencyDetailResponse } },
     },
-    ({ context, params }) => getAgency(context, params.id),
+    ({ context, params }) => getAgencyDetail(context, params.id),
+  );
+
+  server.post(
+    '/agencies',
+    {
+      config: { permission: 'editAgencies' },
+      schema: { body: createAgencySchema, response: { 201: agencyResponse } },
+    },
+    ({ context, body }, reply) => {
+      reply.code(201);
+      return createAgency(context, body);
+    },
+  );
+
+  server.patch(
+    '/agencies/:id',
+    {
+      config: { permission: 'editAgencies' },
+      schema: {
+        params: idParamsSchema,
+        body: updateAgencySchema,
+        response: { 200: agencyResponse },
+      },
+    },
+    ({ context, params, body }) => updateAgency(context, params.id, body),
   );
 }
