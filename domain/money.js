@@ -1,4 +1,5 @@
 import Big from 'big.js';
+import { groupThousands } from './text.js';
 
 // An amount is a decimal string with two decimals, such as "1620.00". Floats never hold money.
 
@@ -57,7 +58,7 @@ export function getMinAmount(left, right) {
 
 /** Formats "-1620.00" as "−1,620.00", independently of the device locale. */
 export function formatAmount(amount) {
-  return amount.replace(/\B(?=(\d{3})+\.)/g, ',').replace('-', '−');
+  return groupThousands(amount).replace('-', '−');
 }
 
 /** Formats "1620.00" as "+1,620.00". */

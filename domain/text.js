@@ -15,7 +15,12 @@ export function isolateText(text) {
   return `\u2068${text}\u2069`;
 }
 
+/** Inserts commas into a number with at most 3 decimals. */
+export function groupThousands(numberText) {
+  return numberText.replace(/\B(?=(\d{3})+(?!\d))/g, ',');
+}
+
 /** Formats (3, "night") as "3 nights". */
 export function formatCount(count, singular, plural = `${singular}s`) {
-  return `${count.toLocaleString('en-US')} ${count === 1 ? singular : plural}`;
+  return `${groupThousands(String(count))} ${count === 1 ? singular : plural}`;
 }

@@ -13,6 +13,8 @@ export function openHotelDraft({ hotelId, roomTypeId }) {
   return (dispatch, getState) => {
     const draftId = `hotel-${hotelId}`;
     const draft = selectDraft(getState(), draftId);
+    // An unanswered draft stays as it was sent, so that it can be retried.
+    if (draft?.isOutcomeUnknown) return draftId;
     if (draft) {
       dispatch(stayEdited({ draftId, stay: { ...draft.stay, roomTypeId } }));
       return draftId;

@@ -14,7 +14,8 @@ export const sessionSlice = createSlice({
       state.endReason = endReason;
     },
     userUpdated(state, { payload: user }) {
-      if (state.user?.id === user.id) state.user = user;
+      // Assigning equal fields keeps the reference, so an unchanged user renders nothing.
+      if (state.user?.id === user.id) Object.assign(state.user, user);
     },
     roleChanged(state, { payload: role }) {
       state.user.role = role;

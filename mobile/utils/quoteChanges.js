@@ -18,15 +18,20 @@ function compareRoomLines(previousQuote, quote) {
   };
 }
 
+function describeAddOnChange(previousLine, line, quote) {
+  if (!line) return 'No longer offered, so it was removed';
+  if (line.quantity < previousLine.quantity)
+    return `No longer offered, so it is limited to ${line.quantity}`;
+  return `${formatAddOnFormula(previousLine, quote)} → ${formatAddOnFormula(line, quote)}`;
+}
+
 function compareAddOnLines(previousLine, quote) {
   const line = quote.addOns.find(({ addOnId }) => addOnId === previousLine.addOnId);
   if (line?.lineTotal === previousLine.lineTotal) return null;
   return {
     key: previousLine.addOnId,
     label: previousLine.name,
-    detail: line
-      ? `${formatAddOnFormula(previousLine, quote)} → ${formatAddOnFormula(line, quote)}`
-      : 'No longer offered, so it was removed',
+    detail: describeAddOnChange(previousLine, line, quote),
     ...describeDifference(previousLine.lineTotal, line?.lineTotal ?? ZERO_AMOUNT),
   };
 }

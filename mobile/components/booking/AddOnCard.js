@@ -18,7 +18,15 @@ const STEP_DESCRIPTIONS = {
 };
 
 /** One add-on line of `quote`. It has the same rows at every quantity, so no stepper moves. */
-export default function AddOnCard({ addOn, quote, quantity, isDisabled, onStep }) {
+export default function AddOnCard({
+  addOn,
+  quote,
+  quantity,
+  maxQuantity = MAX_ADD_ON_QUANTITY,
+  description = STEP_DESCRIPTIONS[addOn.unitBasis],
+  isDisabled,
+  onStep,
+}) {
   const isSelected = quantity > 0;
   const stepPrice = calculateLineTotal(addOn, 1);
   return (
@@ -38,14 +46,14 @@ export default function AddOnCard({ addOn, quote, quantity, isDisabled, onStep }
           key={addOn.addOnId}
           label={addOn.name}
           value={quantity}
-          max={MAX_ADD_ON_QUANTITY}
+          max={maxQuantity}
           isDisabled={isDisabled}
           onStep={onStep}
         />
       </Row>
       <Row accessible justify="space-between">
         <Text variant="caption" color="textMuted">
-          {STEP_DESCRIPTIONS[addOn.unitBasis]}
+          {description}
         </Text>
         {isSelected ? (
           <Money

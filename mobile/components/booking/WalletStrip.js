@@ -14,7 +14,7 @@ function LabeledAmount({ label, amount }) {
 }
 
 /** Shows what debiting `amount` does to `wallet`, which is `{ walletBalance, creditLimit }`. */
-export default function WalletStrip({ wallet, amount }) {
+export default function WalletStrip({ wallet, amount, balanceAfterLabel = 'After booking' }) {
   const { isSufficient, shortfall, balanceAfter, creditUsed } = calculateFunding(wallet, amount);
 
   if (!isSufficient && isPositiveAmount(amount)) {
@@ -39,7 +39,7 @@ export default function WalletStrip({ wallet, amount }) {
     >
       <Row canWrap justify="space-between">
         <LabeledAmount label="Wallet" amount={wallet.walletBalance} />
-        <LabeledAmount label="After booking" amount={balanceAfter} />
+        <LabeledAmount label={balanceAfterLabel} amount={balanceAfter} />
       </Row>
     </FooterStrip>
   );

@@ -22,13 +22,18 @@ function findErrors(stay, { roomTypes, businessDate }) {
 
 /**
  * Returns the `form` of StayFields, and `submitStay`, which calls `onSubmit` with a valid stay.
- * Each of `roomTypes` has `id`, `name`, `maxOccupancy` and `stopSales`.
+ * Each of `roomTypes` has `id`, `name`, `maxOccupancy` and `stopSales`. The optional
+ * `findExtraErrors(stay)` returns further messages by field path.
  */
-export default function useStayForm({ roomTypes, initialStay, onSubmit }) {
+export default function useStayForm({ roomTypes, initialStay, findExtraErrors, onSubmit }) {
   const { businessDate } = useCurrentUser();
   const toast = useToast();
   const schema = bookingInputSchema.superRefine((stay, context) => {
-    for (const [name, message] of Object.entries(findErrors(stay, { roomTypes, businessDate }))) {
+    const fieldErrors = {
+      ...findErrors(stay, { roomTypes, businessDate }),
+      ...findExtraErrors?.(stay),
+    };
+    for (const [name, message] of Object.entries(fieldErrors)) {
       context.addIssue({ code: 'custom', path: [name], message });
     }
   });

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { calculateFunding } from '@wakala/domain/wallet';
+import QuotePlaceholder from '../../components/booking/QuotePlaceholder';
 import RequoteSheet from '../../components/booking/RequoteSheet';
 import WalletStrip from '../../components/booking/WalletStrip';
 import Header from '../../components/Header';
@@ -11,7 +12,6 @@ import { useGetAgencyQuery } from '../../services/api/agenciesApi';
 import { isRefusal } from '../../utils/failures';
 import ConfirmFooter from './ConfirmFooter';
 import DraftAddOnList from './DraftAddOnList';
-import QuotePlaceholder from './QuotePlaceholder';
 import useDraftField from './useDraftField';
 import useDraftQuote from './useDraftQuote';
 import useDraftSubmission from './useDraftSubmission';

@@ -16,6 +16,11 @@ import { markDraftAsSent } from '../../store/bookingDraftThunks';
 /** The server sends these only when the idempotency key is unused, so no attempt has succeeded. */
 const UNUSED_KEY_STATUSES = [400, 402, 409];
 
+/** Any 4xx settles a first attempt. After an unanswered attempt, only an unused key does. */
+function isProofOfNoBooking({ status }, { isOutcomeUnknown }) {
+  return isOutcomeUnknown ? UNUSED_KEY_STATUSES.includes(status) : status >= 400 && status < 500;
+}
+
 function buildBookingRequest({ stay, quote, quantities, idempotencyKey }) {
   const selectedAddOns = getSelectedAddOns(applyQuantities(quote, quantities).addOns);
   const addOns = selectedAddOns.map(({ addOnId, quantity }) => ({ addOnId, quantity }));
@@ -54,7 +59,7 @@ export default function useDraftSubmission(draftId, { onPriceChanged }) {
     try {
       return await request.unwrap();
     } catch (failure) {
-      if (UNUSED_KEY_STATUSES.includes(failure.status)) dispatch(draftRefused({ draftId }));
+      if (isProofOfNoBooking(failure, draft)) dispatch(draftRefused({ draftId }));
       throw failure;
     }
   }

@@ -40,6 +40,7 @@ export default function NewBookingForm({ draftId, hotel, initialStay, isAgencyFi
   const isFocused = useIsFocused();
   const canChooseAgency = usePermission('viewAllAgencies') && !isAgencyFixed;
   const isDirty = useSelector((state) => hasDiscardableInput(selectDraft(state, draftId)));
+  const isOutcomeUnknown = useSelector((state) => selectDraft(state, draftId)?.isOutcomeUnknown);
 
   function openConfirm(stay) {
     dispatch(stayEdited({ draftId, stay }));
@@ -68,6 +69,13 @@ export default function NewBookingForm({ draftId, hotel, initialStay, isAgencyFi
     <>
       <ScrollContent>
         <OfflineBanner />
+        {isOutcomeUnknown && isFocused && (
+          <Notice
+            tone="warning"
+            title="This stay may already be booked"
+            message="Continue and confirm it again before you change anything. You will not be charged twice."
+          />
+        )}
         {agency?.status === 'suspended' && (
           <Notice tone="danger" {...describeFailure({ code: 'AGENCY_SUSPENDED' })} />
         )}

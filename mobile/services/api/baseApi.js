@@ -7,12 +7,15 @@ const UNUSED_DATA_LIFETIME_SECONDS = 24 * 60 * 60;
 /** Sends an axios request config, and applies what the response says about the session. */
 async function sendApiRequest(request, { dispatch, getState, extra }) {
   const requestUser = request.isPublic ? null : selectCurrentUser(getState());
-  const isSameUser = () =>
-    requestUser !== null && requestUser.id === selectCurrentUser(getState())?.id;
+
+  // A response can arrive after a sign-out or a role change.
+  function isSameSession() {
+    const user = selectCurrentUser(getState());
+    return requestUser !== null && requestUser.id === user?.id && requestUser.role === user.role;
+  }
 
   function applyRole(role) {
-    if (role && isSameUser() && role !== selectCurrentUser(getState()).role)
-      dispatch(roleChanged(role));
+    if (role && isSameSession() && role !== requestUser.role) dispatch(roleChanged(role));
   }
 
   try {
@@ -23,7 +26,7 @@ async function sendApiRequest(request, { dispatch, getState, extra }) {
     if (!error.failure) throw error;
     const { code, userRole } = error.failure;
     applyRole(userRole);
-    if (SESSION_ENDING_CODES.includes(code) && isSameUser()) dispatch(sessionEnded(code));
+    if (SESSION_ENDING_CODES.includes(code) && isSameSession()) dispatch(sessionEnded(code));
     return { error: error.failure };
   }
 }

@@ -22,7 +22,7 @@ export default function OptionPicker({ label, options, value, onChange, children
       fixAndroidTouchableBug
       useNativeAndroidPickerStyle={false}
       touchableWrapperProps={{
-        role: 'combobox',
+        accessibilityRole: 'combobox',
         'aria-label': label,
         'aria-valuetext': selectedLabel,
       }}

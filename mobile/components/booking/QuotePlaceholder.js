@@ -1,12 +1,12 @@
-import Button from '../../components/Button';
-import ScrollContent from '../../components/ScrollContent';
-import QueryPlaceholder from '../../components/states/QueryPlaceholder';
-import StateMessage from '../../components/states/StateMessage';
+import Button from '../Button';
+import ScrollContent from '../ScrollContent';
+import QueryPlaceholder from '../states/QueryPlaceholder';
+import StateMessage from '../states/StateMessage';
 import { describeFailure } from '../../utils/failures';
 
 const UNBOOKABLE_STATUSES = [400, 409];
 
-/** Replaces Confirm's body until the stay has a quote. */
+/** Replaces a screen's body until its stay has a quote. */
 export default function QuotePlaceholder({ quoteQuery, onEditStay }) {
   const { error } = quoteQuery;
   return (
