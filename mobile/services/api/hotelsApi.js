@@ -7,6 +7,10 @@ export const hotelsApi = baseApi.injectEndpoints({
       buildRequest: (params) => ({ url: '/hotels', params }),
       providesTags: ['Catalog'],
     }),
+    listCities: builder.query({
+      query: () => ({ url: '/hotels/cities' }),
+      providesTags: ['Catalog'],
+    }),
     getHotel: builder.query({
       query: ({ hotelId, ...params }) => ({
         url: `/hotels/${hotelId}`,
@@ -17,4 +21,4 @@ export const hotelsApi = baseApi.injectEndpoints({
   }),
 });
 
-export const { useListHotelsInfiniteQuery, useGetHotelQuery } = hotelsApi;
+export const { useListHotelsInfiniteQuery, useListCitiesQuery, useGetHotelQuery } = hotelsApi;

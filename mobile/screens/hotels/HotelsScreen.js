@@ -1,0 +1,71 @@
+import { useState } from 'react';
+import HotelIllustration from '../../components/artwork/HotelIllustration';
+import ChipGroup from '../../components/ChipGroup';
+import PagedList from '../../components/PagedList';
+import Screen from '../../components/Screen';
+import SearchField from '../../components/SearchField';
+import NoMatches from '../../components/states/NoMatches';
+import StateMessage from '../../components/states/StateMessage';
+import TabHeader from '../../components/TabHeader';
+import useRefetchOnReturn from '../../hooks/useRefetchOnReturn';
+import useSearchText from '../../hooks/useSearchText';
+import { useListCitiesQuery, useListHotelsInfiniteQuery } from '../../services/api/hotelsApi';
+import HotelCard from './HotelCard';
+
+const ALL_CITIES_OPTION = { value: '', label: 'All cities' };
+
+/** `selectedCity` stays an option after its last hotel is gone, so that the filter stays visible. */
+function useCityOptions(selectedCity) {
+  const query = useListCitiesQuery();
+  useRefetchOnReturn(query);
+  const cities = new Set(query.data?.items);
+  if (selectedCity) cities.add(selectedCity);
+  return [...cities].map((city) => ({ value: city, label: city }));
+}
+
+export default function HotelsScreen({ navigation }) {
+  const { text, setText, search } = useSearchText();
+  const [city, setCity] = useState('');
+  const cityOptions = useCityOptions(city);
+  const query = useListHotelsInfiniteQuery({ search, city });
+
+  function clearFilters() {
+    setText('');
+    setCity('');
+  }
+
+  const cityChips = cityOptions.length > 0 && (
+    <ChipGroup
+      label="City"
+      options={[ALL_CITIES_OPTION, ...cityOptions]}
+      value={city}
+      onChange={setCity}
+    />
+  );
+  const noHotels = (
+    <StateMessage
+      illustration={<HotelIllustration size={132} />}
+      title="No hotels"
+      message="Hotels appear here as soon as they are on sale."
+    />
+  );
+
+  return (
+    <Screen>
+      <TabHeader title="Hotels">
+        <SearchField placeholder="Hotel name" value={text} onChange={setText} />
+      </TabHeader>
+      <PagedList
+        query={query}
+        header={cityChips}
+        emptyState={search || city ? <NoMatches onClear={clearFilters} /> : noHotels}
+        renderItem={(hotel) => (
+          <HotelCard
+            hotel={hotel}
+            onPress={() => navigation.navigate('HotelDetail', { hotelId: hotel.id })}
+          />
+        )}
+      />
+    </Screen>
+  );
+}
