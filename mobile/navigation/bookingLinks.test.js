@@ -33,3 +33,19 @@ test.each(['999999', 'not-an-id'])('a link to booking %s shows "Not found"', asy
 
   expect(await screen.findByText('Not found')).toBeOnTheScreen();
 });
+
+test('a booking link that finds the session expired opens the booking after sign-in', async () => {
+  const fixture = await createBookingFixture();
+  const booking = await createConfirmedBooking(fixture);
+  const user = await createUser({
+    agencyId: fixture.agency.id,
+    password: 'a long enough password',
+  });
+  const app = await launchApp({ user });
+  await app.tokenStorage.writeTokens({ accessToken: 'expired', refreshToken: 'expired' });
+  await app.restartApp({ url: `wakala://bookings/${booking.id}` });
+
+  await signIn(user.email, 'a long enough password');
+
+  expect(await screen.findByRole('heading', { name: booking.reference })).toBeOnTheScreen();
+});

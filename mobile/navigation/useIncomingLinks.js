@@ -1,6 +1,9 @@
 import { StackActions } from '@react-navigation/native';
+import { addListener } from '@reduxjs/toolkit';
 import * as Linking from 'expo-linking';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
+import { useDispatch } from 'react-redux';
+import { sessionEnded } from '../store/sessionSlice';
 
 const LINK_PATTERN = /\/(bookings|invites|password-resets)\/([\w-]+)\/?(?:[?#].*)?$/;
 
@@ -13,6 +16,8 @@ const ROUTE_BUILDERS = {
 /** Opens links such as wakala://bookings/12. A link waits until its screen exists, after sign-in. */
 export default function useIncomingLinks(navigationRef, isNavigationReady) {
   const [pendingRoute, setPendingRoute] = useState(null);
+  const openedRouteRef = useRef(null);
+  const dispatch = useDispatch();
 
   useEffect(() => {
     function receiveUrl(url) {
@@ -28,6 +33,17 @@ export default function useIncomingLinks(navigationRef, isNavigationReady) {
     if (!pendingRoute || !isNavigationReady) return;
     if (!navigationRef.getRootState().routeNames.includes(pendingRoute.name)) return;
     navigationRef.dispatch(StackActions.push(pendingRoute.name, pendingRoute.params));
+    openedRouteRef.current = pendingRoute;
     setPendingRoute(null);
   }, [pendingRoute, isNavigationReady, navigationRef]);
+
+  // The server can reject a stored session just after a link was opened, which closes its screen.
+  useEffect(() => {
+    function reopenLink({ payload: endReason }) {
+      const openedRoute = openedRouteRef.current;
+      if (endReason && openedRoute && openedRoute.name === navigationRef.getCurrentRoute()?.name)
+        setPendingRoute(openedRoute);
+    }
+    return dispatch(addListener({ actionCreator: sessionEnded, effect: reopenLink }));
+  }, [dispatch, navigationRef]);
 }
