@@ -14,12 +14,22 @@ import QueryPlaceholder from './states/QueryPlaceholder';
 /**
  * The scrolling body of a screen over an infinite `query`, with every loading state.
  * `renderItem(item, index, items)` draws a row. `header` scrolls with the rows, and `emptyState`
- * replaces them when there are none.
+ * replaces them when there are none. A pull also calls `onRefresh`, for data in the header.
  */
-export default function PagedList({ query, renderItem, header, emptyState, gap = 'md', ...props }) {
+export default function PagedList({
+  query,
+  renderItem,
+  header,
+  emptyState,
+  gap = 'md',
+  onRefresh,
+  ...props
+}) {
   const isOnline = useIsOnline();
   const bottomInset = useBottomInset();
-  const refreshControl = useRefreshControl(() => query.refetch({ refetchCachedPages: false }));
+  const refreshControl = useRefreshControl(() =>
+    Promise.all([query.refetch({ refetchCachedPages: false }), onRefresh?.()]),
+  );
   useRefetchOnReturn(query);
   const data = getUsableData(query);
   const items = useMemo(() => flattenPages(data), [data]);
