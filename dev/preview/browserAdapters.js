@@ -1,6 +1,7 @@
 import { AccessibilityInfo } from 'react-native';
 import DatePicker from './DatePicker';
 import { authSessionAdapters } from './authSession';
+import { fileExportAdapters } from './fileExport';
 import OptionPicker from './OptionPicker';
 
 const TOKEN_STORAGE_KEY = 'tokens';
@@ -18,4 +19,5 @@ export const browserAdapters = {
   shareText: async (message) =>
     window.prompt('A phone opens its share sheet with this text:', message),
   ...authSessionAdapters,
+  ...fileExportAdapters,
 };

@@ -1,6 +1,7 @@
 import { AccessibilityInfo, Share } from 'react-native';
 import { authSessionAdapters } from './authSession';
 import DatePicker from './DatePicker';
+import { fileExportAdapters } from './fileExport';
 import OptionPicker from './OptionPicker';
 
 export const nativeAdapters = {
@@ -10,4 +11,5 @@ export const nativeAdapters = {
     AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true }),
   shareText: (message) => Share.share({ message }),
   ...authSessionAdapters,
+  ...fileExportAdapters,
 };
