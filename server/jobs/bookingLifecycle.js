@@ -1,16 +1,8 @@
 import sql from 'sql-template-tag';
+import { BATCH_SIZE, runBatches } from './batches.js';
 
 // Each batch is one statement that skips locked rows, so any number of processes can run these
 // jobs at once. Neither job moves money, so neither locks an agency.
-
-const BATCH_SIZE = 1000;
-
-async function runBatches(db, statement) {
-  let rows;
-  do {
-    rows = await db.queryRows(statement, { isPrepared: false });
-  } while (rows.length === BATCH_SIZE);
-}
 
 function buildStatusUpdate({ condition, newStatus, now }) {
   return sql`

@@ -1,8 +1,9 @@
 import { createContext } from '../context.js';
 import { completePastStays, expirePendingBookings } from './bookingLifecycle.js';
+import { deleteExpiredRows } from './expiredRows.js';
 
 const INTERVAL_MS = 60_000;
-const JOBS = [completePastStays, expirePendingBookings];
+const JOBS = [completePastStays, expirePendingBookings, deleteExpiredRows];
 
 /** Runs every job now and then once a minute. Returns a function that stops after the current run. */
 export function startScheduler(dependencies, log) {
