@@ -41,7 +41,9 @@ function storeResponse({ db, user }, key, response) {
 function makeRouteIdempotent(route) {
   const { handler } = route;
   const [[statusCode, responseSchema]] = Object.entries(route.schema.response);
-  route.schema.headers = idempotencyHeadersSchema;
+  route.schema.headers = route.config.isIdempotencyKeyOptional
+    ? idempotencyHeadersSchema.partial()
+    : idempotencyHeadersSchema;
   route.handler = (request, reply) => {
     const { method, url, params, body } = request;
     const key = request.headers['idempotency-key'];
@@ -49,6 +51,7 @@ function makeRouteIdempotent(route) {
     reply.code(Number(statusCode));
 
     return runInTransaction(request.context, async (context) => {
+      if (key === undefined) return handler({ context, params, body });
       const isClaimed = await claimKey(context, key, requestHash);
       if (!isClaimed) return replayResponse(context, key, requestHash);
       // Parsing strips undeclared fields, which originalResponse would otherwise expose.
@@ -62,7 +65,8 @@ function makeRouteIdempotent(route) {
 /**
  * A route with `config.isIdempotent` requires an Idempotency-Key header. Its handler receives
  * `{ context, params, body }` and runs in the transaction that stores the key, so a failure leaves
- * the key unused. It replies with the status of its one response schema.
+ * the key unused. It replies with the status of its one response schema. With
+ * `config.isIdempotencyKeyOptional`, a request without the header runs without a key.
  */
 export function registerIdempotency(server) {
   server.addHook('onRoute', (route) => {
