@@ -1,7 +1,7 @@
 import { canConfirmBooking } from '@wakala/domain/bookingStatus';
 import { isSamePolicy } from '@wakala/domain/cancellation';
 import { formatMoney } from '@wakala/domain/money';
-import { getSelectedAddOns } from '@wakala/domain/pricing';
+import { indexQuantities } from '@wakala/domain/pricing';
 import { resolveAgencyId } from '../../authorization.js';
 import { ApiError, ValidationError } from '../../errors.js';
 import { recordActivity } from '../activity/recordActivity.js';
@@ -25,7 +25,8 @@ function resolvePayingAgencyId(user, input) {
 }
 
 function assertAddOnsOnSale(quote, addOns) {
-  if (getSelectedAddOns(addOns).length !== getSelectedAddOns(quote.addOns).length) {
+  const quotedQuantities = indexQuantities(quote.addOns);
+  if (addOns.some(({ addOnId, quantity }) => quantity !== (quotedQuantities[addOnId] ?? 0))) {
     throw new ApiError('PRICE_CHANGED', 'addOns includes an add-on that is no longer sold', {
       quote,
     });
