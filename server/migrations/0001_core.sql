@@ -263,6 +263,8 @@ CREATE TABLE wallet_transactions (
 CREATE INDEX wallet_transactions_agency_index ON wallet_transactions (agency_id, id);
 CREATE INDEX wallet_transactions_booking_index ON wallet_transactions (booking_id)
   WHERE booking_id IS NOT NULL;
+CREATE INDEX wallet_transactions_manual_index ON wallet_transactions (agency_id, id)
+  WHERE booking_id IS NULL;
 
 CREATE FUNCTION reject_modification() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
