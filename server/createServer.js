@@ -31,6 +31,8 @@ export async function createServer({ pool, clock, config }) {
     requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: config.trustProxy,
     frameworkErrors: sendError,
+    // Fastify's own 503 has no `code`. A request that arrives while closing is served instead.
+    return503OnClosing: false,
     logger: {
       level: config.logLevel,
       serializers: { req: serializeRequest },
@@ -40,6 +42,10 @@ export async function createServer({ pool, clock, config }) {
   });
   server.setValidatorCompiler(validatorCompiler);
   server.setSerializerCompiler(serializerCompiler);
+  // Otherwise the connection of a running request stays open, and delays close() by 72 seconds.
+  server.addHook('preClose', async () => {
+    server.server.keepAliveTimeout = 1;
+  });
 
   await server.register(helmet);
   await server.register(cors, {

@@ -12,16 +12,16 @@ export async function startServer(config) {
   await migrateDatabase(config.databaseUrl);
 
   const server = await createServer({ pool, clock: systemClock, config });
+  const signalReceived = new Promise((resolve) => {
+    process.on('SIGINT', resolve);
+    process.on('SIGTERM', resolve);
+  });
   await server.listen({ host: config.host, port: config.port });
   const stopScheduler = startScheduler(
     { db: createDatabase(pool), clock: systemClock, config },
     server.log,
   );
 
-  const signalReceived = new Promise((resolve) => {
-    process.on('SIGINT', resolve);
-    process.on('SIGTERM', resolve);
-  });
   signalReceived.then(async () => {
     await Promise.all([server.close(), stopScheduler()]);
     await pool.end();

@@ -3,11 +3,31 @@ import pg from 'pg';
 import { DatabaseUnavailableError } from '../errors.js';
 import { hashText } from '../tokens.js';
 
-/** SQLSTATE classes: connection exception, insufficient resources, operator intervention. */
-const UNAVAILABLE_SQLSTATE_PATTERN = /^(08|53|57)/;
+/** Without it, a connection whose peer vanished would occupy the pool until TCP gives up. */
+const QUERY_TIMEOUT_MS = 30_000;
+
+const UNAVAILABLE_SQLSTATE_PREFIXES = [
+  '08', // connection exception
+  '25006', // read-only transaction, on a primary that a failover demoted
+  '25P03', // idle in transaction timeout
+  '28', // invalid authorization
+  '3D', // the database does not exist
+  '53', // insufficient resources
+  '55000', // the database does not accept connections
+  '57', // operator intervention
+];
 
 function isConnectionError(error) {
-  return !(error instanceof pg.DatabaseError) || UNAVAILABLE_SQLSTATE_PATTERN.test(error.code);
+  if (!(error instanceof pg.DatabaseError)) return true;
+  return UNAVAILABLE_SQLSTATE_PREFIXES.some((prefix) => error.code.startsWith(prefix));
+}
+
+/** Returns whether the rollback succeeded. */
+function tryRollback(transaction) {
+  return transaction.queryRows({ text: 'ROLLBACK' }, { isPrepared: false }).then(
+    () => true,
+    () => false,
+  );
 }
 
 function memoizeFunction(computeValue) {
@@ -24,7 +44,7 @@ function memoizeFunction(computeValue) {
  * Each distinct statement text is prepared once on each connection, so pass a variable-length list
  * as one array value. Pass `{ isPrepared: false }` when the best plan depends on the values.
  */
-export function createDatabase(pool) {
+export function createDatabase(pool, { queryTimeoutMs = QUERY_TIMEOUT_MS } = {}) {
   const getStatementName = memoizeFunction((text) => hashText(text).toString('base64url'));
   const getPropertyName = memoizeFunction((columnName) => camelCase(columnName));
 
@@ -42,8 +62,9 @@ export function createDatabase(pool) {
   function createQueryMethods(connection) {
     async function queryRows({ text, values }, { isPrepared = true } = {}) {
       const name = isPrepared ? getStatementName(text) : undefined;
+      const query = { name, text, values, rowMode: 'array', query_timeout: queryTimeoutMs };
       try {
-        return convertRows(await connection.query({ name, text, values, rowMode: 'array' }));
+        return convertRows(await connection.query(query));
       } catch (error) {
         throw isConnectionError(error) ? new DatabaseUnavailableError(error) : error;
       }
@@ -63,20 +84,18 @@ export function createDatabase(pool) {
       throw new DatabaseUnavailableError(error);
     });
     const transaction = createQueryMethods(client);
-    let rollbackError;
+    let isReusable = true;
     try {
       await transaction.queryRows({ text: 'BEGIN' }, { isPrepared: false });
       const result = await operation(transaction);
       await transaction.queryRows({ text: 'COMMIT' }, { isPrepared: false });
       return result;
     } catch (error) {
-      await client.query('ROLLBACK').catch((cause) => {
-        rollbackError = cause;
-      });
+      isReusable = !(error instanceof DatabaseUnavailableError) && (await tryRollback(transaction));
       throw error;
     } finally {
-      // An error argument makes the pool close the connection instead of reusing it.
-      client.release(rollbackError);
+      // A true argument makes the pool close the connection, which also rolls back.
+      client.release(!isReusable);
     }
   }
 

@@ -1,6 +1,13 @@
 import pg from 'pg';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+const SESSION_SETTINGS = [
+  'DateStyle=ISO',
+  // JIT compilation takes longer than any of this server's queries.
+  'jit=off',
+  // Frees the agency lock of a server process that froze or lost its network.
+  'idle_in_transaction_session_timeout=30s',
+];
 const { DATE, TIMESTAMPTZ } = pg.types.builtins;
 
 /** Dates stay "YYYY-MM-DD", since a local Date shifts the day. Timestamps become ISO strings. */
@@ -23,8 +30,7 @@ export function createPool(databaseUrl) {
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
-    // JIT compilation takes longer than any of this server's queries.
-    options: '-c jit=off -c DateStyle=ISO',
+    options: SESSION_SETTINGS.map((setting) => `-c ${setting}`).join(' '),
     types: createTypeOverrides(),
   });
   pool.on('error', ignoreConnectionError);
