@@ -5,9 +5,10 @@ import {
 } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { hasPermission } from '@wakala/domain/permissions';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useStore } from 'react-redux';
 import { colors } from '../constants/theme';
+import useAdapters from '../hooks/useAdapters';
 import useCurrentUser from '../hooks/useCurrentUser';
 import SignInScreen from '../screens/auth/SignInScreen';
 import { useGetCurrentUserQuery } from '../services/api/authApi';
@@ -55,6 +56,12 @@ export default function RootNavigator() {
   const sessionKey = user ? `${user.id} ${user.role}` : 'signedOut';
   const [readySessionKey, setReadySessionKey] = useState(null);
   useIncomingLinks(navigationRef, readySessionKey === sessionKey);
+
+  // Exports hold one user's data, so none is kept past a sign-out, a role change or a restart.
+  const { deleteExportedFiles } = useAdapters();
+  useEffect(() => {
+    deleteExportedFiles();
+  }, [deleteExportedFiles, sessionKey]);
 
   function finishLaunch() {
     const draftId = selectUnansweredDraftId(store.getState());
