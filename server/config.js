@@ -1,5 +1,8 @@
 import * as z from 'zod';
 
+const DATABASE_URL_MESSAGE = 'must be set to a PostgreSQL connection URL';
+const OIDC_CLIENT_VARIABLES = ['OIDC_ISSUER', 'OIDC_CLIENT_ID', 'OIDC_CLIENT_SECRET'];
+
 function isTimeZone(timeZone) {
   try {
     new Intl.DateTimeFormat('en', { timeZone });
@@ -14,8 +17,6 @@ const commaSeparatedSchema = z
   .string()
   .transform((text) => text.split(',').map((item) => item.trim()));
 
-const OIDC_CLIENT_VARIABLES = ['OIDC_ISSUER', 'OIDC_CLIENT_ID', 'OIDC_CLIENT_SECRET'];
-
 function checkOidcVariables(variables, context) {
   const setName = OIDC_CLIENT_VARIABLES.find((name) => variables[name]);
   const unsetName = OIDC_CLIENT_VARIABLES.find((name) => !variables[name]);
@@ -28,7 +29,7 @@ function checkOidcVariables(variables, context) {
 }
 
 const environmentSchema = z.object({
-  DATABASE_URL: z.string('must be set to a PostgreSQL connection URL'),
+  DATABASE_URL: z.string(DATABASE_URL_MESSAGE).regex(/^postgres(ql)?:\/\//, DATABASE_URL_MESSAGE),
   PUBLIC_URL: httpUrlSchema.transform((url) => url.replace(/\/+$/, '')),
   PORT: z.coerce.number().int().min(0).max(65535).default(3000),
   HOST: z.string().default('127.0.0.1'),

@@ -18,6 +18,10 @@ export function findUserByEmail(db, email) {
     LIMIT 1`);
 }
 
+export function findActiveUserByEmail(db, email) {
+  return db.queryRow(sql`SELECT * FROM users WHERE email = ${email} AND status = 'active'`);
+}
+
 export function findUserByAccessToken(db, accessTokenHash, now) {
   return db.queryRow(sql`
     SELECT ${USER_COLUMNS}, session_id
@@ -44,4 +48,11 @@ export function deleteSessionTokens(db, { userId, sessionId }) {
   return db.queryRows(
     sql`DELETE FROM session_tokens WHERE user_id = ${userId} AND session_id = ${sessionId}`,
   );
+}
+
+/** Ends every session of a user except `keptSessionId`. Lock or update the user's row first. */
+export function deleteUserSessions(db, userId, keptSessionId = null) {
+  return db.queryRows(sql`
+    DELETE FROM session_tokens
+    WHERE user_id = ${userId} AND session_id IS DISTINCT FROM ${keptSessionId}`);
 }

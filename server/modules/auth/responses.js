@@ -21,3 +21,5 @@ export const loginResponse = z.object({
   refreshToken: z.string(),
   user: currentUserResponse,
 });
+
+export const authOptionsResponse = z.object({ isSsoEnabled: z.boolean() });

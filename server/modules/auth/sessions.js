@@ -9,12 +9,13 @@ import { generateToken, hashText } from '../../tokens.js';
 import {
   deleteSessionTokens,
   findUserByAccessToken,
+  findUserById,
   lockUserByRefreshToken,
   shortenRefreshToken,
 } from './queries.js';
 
-// Refreshing and ending a session both lock the user's row first, so that a concurrent refresh
-// cannot add a token pair to a session that is being ended.
+// Starting, refreshing and ending sessions all lock the user's row first, so that a concurrent
+// login or refresh cannot add a token pair that outlives a logout or a password change.
 
 const ACCESS_TOKEN_MINUTES = 15;
 const REFRESH_TOKEN_DAYS = 30;
@@ -40,6 +41,11 @@ export async function issueTokens(context, user, sessionId = randomUUID()) {
     userId: user.id,
   });
   return { accessToken, refreshToken, user: buildCurrentUser(context, user) };
+}
+
+/** Call it in the transaction that locked, updated or inserted the row of `userId`. */
+export async function startSession(context, userId) {
+  return issueTokens(context, await findUserById(context.db, userId));
 }
 
 export async function authenticateAccessToken({ db, now }, accessToken) {
