@@ -30,3 +30,16 @@ export const walletTransactionSchema = z.discriminatedUnion(
   [topUpSchema, adjustmentSchema],
   'Choose a top-up or an adjustment',
 );
+
+/** Returns the positive `amount` with the sign of `direction`, which is "add" or "deduct". */
+export function applyDirection(amount, direction) {
+  return direction === 'deduct' ? negateAmount(amount) : amount;
+}
+
+/** The form asks for a direction and a positive amount, because decimal keypads have no minus key. */
+export const adjustmentFormSchema = adjustmentSchema
+  .extend({ direction: z.enum(['add', 'deduct']), amount: positiveWalletAmountSchema })
+  .transform(({ direction, amount, ...fields }) => ({
+    ...fields,
+    amount: applyDirection(amount, direction),
+  }));

@@ -9,9 +9,23 @@ export const agenciesApi = baseApi.injectEndpoints({
     }),
     getAgency: builder.query({
       query: (agencyId) => ({ url: `/agencies/${agencyId}` }),
-      providesTags: ['Agency'],
+      providesTags: ['Agency', 'PricingRule'],
+    }),
+    createAgency: builder.mutation({
+      query: (data) => ({ method: 'POST', url: '/agencies', data }),
+      invalidatesTags: ['Agency', 'Activity'],
+    }),
+    updateAgency: builder.mutation({
+      query: ({ agencyId, ...data }) => ({ method: 'PATCH', url: `/agencies/${agencyId}`, data }),
+      // Bookings and users hold the agency's name.
+      invalidatesTags: ['Agency', 'Activity', 'Booking', 'User'],
     }),
   }),
 });
 
-export const { useListAgenciesInfiniteQuery, useGetAgencyQuery } = agenciesApi;
+export const {
+  useListAgenciesInfiniteQuery,
+  useGetAgencyQuery,
+  useCreateAgencyMutation,
+  useUpdateAgencyMutation,
+} = agenciesApi;

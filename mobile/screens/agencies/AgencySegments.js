@@ -1,0 +1,32 @@
+import { hasPermission } from '@wakala/domain/permissions';
+import { useState } from 'react';
+import SegmentedControl from '../../components/SegmentedControl';
+import useCurrentUser from '../../hooks/useCurrentUser';
+import PricingRuleList from './pricingRules/PricingRuleList';
+import TransactionList from './wallet/TransactionList';
+
+const SEGMENTS = [
+  { value: 'wallet', label: 'Wallet', permission: 'viewWalletTransactions', List: TransactionList },
+  { value: 'pricing', label: 'Pricing rules', permission: 'viewNetRates', List: PricingRuleList },
+];
+
+/** The lists of an agency that the user may view. `children` scroll above the segmented control. */
+export default function AgencySegments({ agencyId, onRefresh, children }) {
+  const user = useCurrentUser();
+  const [selectedValue, setSelectedValue] = useState('wallet');
+  const segments = SEGMENTS.filter(({ permission }) => hasPermission(user, permission));
+  const { List } = segments.find(({ value }) => value === selectedValue);
+
+  const header = (
+    <>
+      {children}
+      <SegmentedControl
+        label="Section"
+        options={segments}
+        value={selectedValue}
+        onChange={setSelectedValue}
+      />
+    </>
+  );
+  return <List agencyId={agencyId} header={header} onRefresh={onRefresh} />;
+}

@@ -1,0 +1,60 @@
+import { formatAmount, isNegativeAmount, isPositiveAmount } from '@wakala/domain/money';
+import { calculateAvailableFunds } from '@wakala/domain/wallet';
+import { StyleSheet } from 'react-native';
+import Card from '../../../components/Card';
+import Column from '../../../components/Column';
+import Money from '../../../components/Money';
+import Row from '../../../components/Row';
+import Text from '../../../components/Text';
+import AgencyStatusBadge from '../AgencyStatusBadge';
+
+/** A longer balance would not fit a small phone in the display size at 130% text size. */
+const MAX_DISPLAY_LENGTH = '−999,999.99'.length;
+
+function Figure({ label, ...moneyProps }) {
+  return (
+    <Column accessible style={styles.figure}>
+      <Text variant="caption" color="textMuted">
+        {label}
+      </Text>
+      <Money {...moneyProps} />
+    </Column>
+  );
+}
+
+/** `children` are the card's actions. */
+export default function WalletCard({ agency, children }) {
+  const { walletBalance, creditLimit, status } = agency;
+  const availableFunds = calculateAvailableFunds(agency);
+  return (
+    <Card>
+      <Column>
+        <Row justify="space-between">
+          <Text variant="caption" color="textMuted">
+            Wallet balance
+          </Text>
+          <AgencyStatusBadge status={status} />
+        </Row>
+        <Money
+          testID="wallet-balance"
+          amount={walletBalance}
+          hasCurrency
+          variant={formatAmount(walletBalance).length > MAX_DISPLAY_LENGTH ? 'title' : 'display'}
+          color={isNegativeAmount(walletBalance) ? 'danger' : 'text'}
+        />
+      </Column>
+      <Row gap="md" canWrap>
+        <Figure label="Credit limit" amount={creditLimit} />
+        <Figure
+          testID="available-funds"
+          label="Available to book"
+          amount={availableFunds}
+          color={isPositiveAmount(availableFunds) ? 'brand' : 'danger'}
+        />
+      </Row>
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ figure: { flexGrow: 1, minWidth: '45%' } });
