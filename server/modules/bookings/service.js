@@ -3,9 +3,10 @@ import { isSamePolicy } from '@wakala/domain/cancellation';
 import { formatMoney } from '@wakala/domain/money';
 import { indexQuantities } from '@wakala/domain/pricing';
 import { resolveAgencyId } from '../../authorization.js';
+import { findRow, lockRow } from '../../database/statements.js';
 import { ApiError, ValidationError } from '../../errors.js';
 import { recordActivity } from '../activity/recordActivity.js';
-import { assertAgencyActive, getAgency, lockAgency } from '../agencies/access.js';
+import { assertAgencyActive } from '../agencies/access.js';
 import { debitWallet } from '../wallets/ledger.js';
 import { createTransitionError, getBooking, lockBooking } from './access.js';
 import { findBookingPage } from './listQuery.js';
@@ -14,14 +15,17 @@ import { insertBooking, replaceBookingSnapshot } from './writeQueries.js';
 
 // The functions that write expect `context.db` to be a transaction.
 
-function resolvePayingAgencyId(user, input) {
+/** Returns the active agency that pays for a new booking. `readRow` is `findRow` or `lockRow`. */
+async function getPayingAgency({ db, user }, input, readRow) {
   const agencyId = resolveAgencyId(user, input.agencyId);
-  if (!agencyId) {
-    throw new ValidationError(`agencyId is required for role ${user.role}`, {
+  const agency = agencyId && (await readRow(db, 'agencies', agencyId));
+  if (!agency) {
+    throw new ValidationError(`agencyId (${agencyId}) must be the id of an agency`, {
       agencyId: 'Choose an agency',
     });
   }
-  return agencyId;
+  assertAgencyActive(agency);
+  return agency;
 }
 
 function assertAddOnsOnSale(quote, addOns) {
@@ -89,8 +93,7 @@ export function listBookings({ db, user }, query) {
 }
 
 export async function quoteBooking(context, input) {
-  const agency = await getAgency(context, resolvePayingAgencyId(context.user, input));
-  assertAgencyActive(agency);
+  const agency = await getPayingAgency(context, input, findRow);
   return quoteAtCurrentPrices(context, agency, input);
 }
 
@@ -107,8 +110,7 @@ export async function createPendingBooking(context, input) {
 }
 
 export async function createConfirmedBooking(context, input) {
-  const agency = await lockAgency(context, resolvePayingAgencyId(context.user, input));
-  assertAgencyActive(agency);
+  const agency = await getPayingAgency(context, input, lockRow);
   const quote = await quoteAtCurrentPrices(context, agency, input);
   assertQuoteAccepted(quote, input);
 

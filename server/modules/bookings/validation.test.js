@@ -25,6 +25,7 @@ function assertInvalidField({ status, body }, fieldPath) {
 
 for (const [description, fields, fieldPath] of [
   ['no agency', { agencyId: undefined }, 'agencyId'],
+  ['an unknown agency', { agencyId: '999999' }, 'agencyId'],
   ['an unknown room type', { roomTypeId: '999999' }, 'roomTypeId'],
   ['an id beyond bigint', { roomTypeId: '9'.repeat(20) }, 'roomTypeId'],
   ['a past check-in', { checkIn: '2027-01-07' }, 'checkIn'],
