@@ -30,4 +30,6 @@ export async function deleteExpiredRows({ db, now }) {
     sql`created_at < ${subDays(now, IDEMPOTENCY_KEY_DAYS)}`,
   );
   await deleteRows(db, sql`sign_in_throttles`, sql`expire <= ${now.getTime()}`);
+  await deleteRows(db, sql`sso_attempts`, sql`expires_at <= ${now}`);
+  await deleteRows(db, sql`sso_codes`, sql`expires_at <= ${now}`);
 }

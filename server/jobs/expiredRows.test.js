@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
-import { test } from 'node:test';
+import { after, test } from 'node:test';
 import { createApiClient } from '@wakala/dev/testing/apiClient';
 import { setUpTestServer } from '@wakala/dev/testing/setUpTestServer';
+import { createSsoClient, enableSingleSignOn } from '@wakala/dev/testing/singleSignOn';
 import sql from 'sql-template-tag';
 import { createContext } from '../context.js';
 import { insertRow } from '../database/statements.js';
@@ -10,6 +11,9 @@ import { deleteExpiredRows } from './expiredRows.js';
 const testServer = await setUpTestServer();
 const { db, clock, anonymousClient, createUser, createBookingFixture, createConfirmedBooking } =
   testServer;
+
+const stopIdentityProvider = await enableSingleSignOn(testServer);
+after(stopIdentityProvider);
 
 function runJobAt(time) {
   clock.setTime(time);
@@ -89,4 +93,22 @@ test('one run deletes more expired throttle rows than a batch holds', async () =
   await runJobAt('2027-01-08T09:15:00+03:00');
 
   assert.equal(await countRows(sql`sign_in_throttles WHERE key LIKE 'expired-%'`), 0);
+});
+
+test('an abandoned single sign-on attempt is deleted when it expires', async () => {
+  await anonymousClient.get('/auth/sso/start', createSsoClient(testServer).startQuery);
+  const initialCount = await countRows(sql`sso_attempts`);
+
+  await runJobAt('2027-01-08T09:10:00+03:00');
+
+  assert.deepEqual([initialCount, await countRows(sql`sso_attempts`)], [1, 0]);
+});
+
+test('an unused single sign-on code is deleted when it expires', async () => {
+  await createSsoClient(testServer).obtainCode({ email: 'omar@agency.example' });
+  const initialCount = await countRows(sql`sso_codes`);
+
+  await runJobAt('2027-01-08T09:01:00+03:00');
+
+  assert.deepEqual([initialCount, await countRows(sql`sso_codes`)], [1, 0]);
 });
