@@ -1,5 +1,5 @@
 import { normalizeSearchText } from '@wakala/domain/search';
-import sql from 'sql-template-tag';
+import sql, { raw } from 'sql-template-tag';
 import { escapeLikePattern, joinConditions, queryPage } from '../../database/statements.js';
 
 /** Returns a page of hotels, ordered by name, each with its lowest active net rate. */
@@ -53,4 +53,22 @@ export function findHotelAddOns(db, hotelId, { shouldIncludeInactive }) {
     SELECT * FROM add_ons
     WHERE hotel_id = ${hotelId} AND (active OR ${shouldIncludeInactive})
     ORDER BY active DESC, id`);
+}
+
+/** Returns a page of `room_types` or `add_ons`. An item of an inactive hotel counts as inactive. */
+export function findHotelItemPage(
+  db,
+  tableName,
+  { shouldIncludeInactive, hotelId, cursor, limit },
+) {
+  const conditions = joinConditions([
+    !shouldIncludeInactive && sql`items.active AND hotels.active`,
+    hotelId && sql`hotel_id = ${hotelId}`,
+    cursor && sql`items.id > ${cursor}`,
+  ]);
+  const statement = sql`
+    SELECT items.* FROM ${raw(tableName)} AS items JOIN hotels ON hotels.id = hotel_id
+    WHERE ${conditions}
+    ORDER BY items.id`;
+  return queryPage(db, statement, limit);
 }

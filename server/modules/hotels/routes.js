@@ -1,9 +1,14 @@
 import { idParamsSchema } from '@wakala/domain/schemas/common';
-import { hotelDetailQuerySchema, hotelListQuerySchema } from '@wakala/domain/schemas/hotels';
+import {
+  createHotelSchema,
+  hotelDetailQuerySchema,
+  hotelListQuerySchema,
+  updateHotelSchema,
+} from '@wakala/domain/schemas/hotels';
 import * as z from 'zod';
 import { createPageResponse } from '../../responseSchemas.js';
-import { hotelDetailResponse, hotelRowResponse } from './responses.js';
-import { getHotel, listCities, listHotels } from './service.js';
+import { hotelDetailResponse, hotelResponse, hotelRowResponse } from './responses.js';
+import { createHotel, getHotel, listCities, listHotels, updateHotel } from './service.js';
 
 export default async function registerHotelRoutes(server) {
   server.get(
@@ -38,5 +43,23 @@ export default async function registerHotelRoutes(server) {
       },
     },
     ({ context, params, query }) => getHotel(context, params.id, query),
+  );
+
+  server.post(
+    '/hotels',
+    {
+      config: { permission: 'editCatalog', isIdempotent: true, isIdempotencyKeyOptional: true },
+      schema: { body: createHotelSchema, response: { 201: hotelResponse } },
+    },
+    ({ context, body }) => createHotel(context, body),
+  );
+
+  server.patch(
+    '/hotels/:id',
+    {
+      config: { permission: 'editCatalog' },
+      schema: { params: idParamsSchema, body: updateHotelSchema, response: { 200: hotelResponse } },
+    },
+    ({ context, params, body }) => updateHotel(context, params.id, body),
   );
 }
