@@ -1,61 +1,41 @@
-import { formatGuestSummary } from '@wakala/domain/bookingText';
-import { formatDate, formatDateRange } from '@wakala/domain/dates';
+import { formatDateRange } from '@wakala/domain/dates';
+import { formatAmount, isPositiveAmount } from '@wakala/domain/money';
 import { formatCount } from '@wakala/domain/text';
-import { StyleSheet } from 'react-native';
 import BookingStatusBadge from '../../components/booking/BookingStatusBadge';
-import Card from '../../components/Card';
-import Column from '../../components/Column';
-import Money from '../../components/Money';
-import Row from '../../components/Row';
-import Text from '../../components/Text';
-import { colors, radius, spacing } from '../../constants/theme';
+import BookingSummaryCard from '../../components/booking/BookingSummaryCard';
 import useCurrentUser from '../../hooks/useCurrentUser';
+
+/** Returns `{ text, color }` when the wallet did not simply pay the total, and otherwise null. */
+function describePayment({ status, refundAmount, chargedAmount }) {
+  if (status === 'pending') return { text: 'Room and price are not held', color: 'warning' };
+  if (status !== 'cancelled') return null;
+  if (refundAmount === null) return { text: 'Refund awaited', color: 'warning' };
+  if (isPositiveAmount(refundAmount)) {
+    return { text: `Refunded ${formatAmount(refundAmount)}`, color: 'textMuted' };
+  }
+  return {
+    text: isPositiveAmount(chargedAmount) ? 'No refund' : 'Never charged',
+    color: 'textMuted',
+  };
+}
 
 export default function BookingCard({ booking, onPress }) {
   const { businessDate } = useCurrentUser();
+  const paymentNote = describePayment(booking);
   const stayDetails = [
     formatDateRange(booking.checkIn, booking.checkOut, businessDate),
     formatCount(booking.nights, 'night'),
     formatCount(booking.rooms, 'room'),
   ];
   return (
-    <Card gap="sm" onPress={onPress} style={styles.card}>
-      <Row justify="space-between">
-        <Text variant="caption" color="textMuted">
-          {booking.reference}
-        </Text>
-        <BookingStatusBadge status={booking.status} />
-      </Row>
-      <Row gap="md">
-        <Column align="center" style={styles.date}>
-          <Text variant="heading">{formatDate(booking.checkIn, 'd')}</Text>
-          <Text variant="caption" color="textMuted">
-            {formatDate(booking.checkIn, 'MMM')}
-          </Text>
-        </Column>
-        <Column shouldGrow>
-          <Text variant="subtitle">
-            {formatGuestSummary(booking.leadGuestName, booking.guestCount)}
-          </Text>
-          <Text>{booking.hotelName}</Text>
-        </Column>
-      </Row>
-      <Row justify="space-between">
-        <Text variant="caption" color="textMuted">
-          {stayDetails.join(' · ')}
-        </Text>
-        <Money amount={booking.grandTotal} hasCurrency variant="subtitle" color="brand" />
-      </Row>
-    </Card>
+    <BookingSummaryCard
+      booking={booking}
+      badge={<BookingStatusBadge status={booking.status} />}
+      detail={stayDetails.join(' · ')}
+      note={paymentNote}
+      amount={booking.grandTotal}
+      amountColor={paymentNote ? 'textMuted' : 'brand'}
+      onPress={onPress}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  card: { paddingVertical: spacing.md },
-  date: {
-    minWidth: 48,
-    padding: spacing.xs,
-    borderRadius: radius.field,
-    backgroundColor: colors.surfaceMuted,
-  },
-});

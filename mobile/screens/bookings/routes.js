@@ -1,4 +1,6 @@
-import BookingDetailScreen from './BookingDetailScreen';
+import BookingDetailScreen from '../bookingDetail/BookingDetailScreen';
+import CancelBookingScreen from '../cancelBooking/CancelBookingScreen';
+import RefundsScreen from '../refunds/RefundsScreen';
 import BookingsScreen from './BookingsScreen';
 
 export const tabs = [
@@ -12,4 +14,6 @@ export const tabs = [
 ];
 export const screens = [
   { name: 'BookingDetail', component: BookingDetailScreen, permission: 'viewBookings' },
+  { name: 'CancelBooking', component: CancelBookingScreen, permission: 'manageBookings' },
+  { name: 'Refunds', component: RefundsScreen, permission: 'manageRefunds' },
 ];

@@ -1,0 +1,37 @@
+import { formatAmount, isPositiveAmount } from '@wakala/domain/money';
+import Badge from '../../components/Badge';
+import BookingSummaryCard from '../../components/booking/BookingSummaryCard';
+import { formatDay } from '../../utils/timestamps';
+
+function getBadgeProps({ refundAmount, penalty }) {
+  if (refundAmount === null)
+    return { label: 'Refund awaited', tone: 'warning', icon: 'clock-outline' };
+  if (!isPositiveAmount(refundAmount))
+    return { label: 'No refund', tone: 'neutral', icon: 'cancel' };
+  if (isPositiveAmount(penalty))
+    return { label: 'Partly refunded', tone: 'info', icon: 'circle-half-full' };
+  return { label: 'Fully refunded', tone: 'brand', icon: 'check-circle' };
+}
+
+/** Shows the refund, or the booking total while the refund is awaited. */
+export default function RefundCard({ refund, onPress }) {
+  const { refundAmount, penalty, grandTotal } = refund;
+  const isAwaited = refundAmount === null;
+  const note = isAwaited
+    ? { text: 'Enter a refund of up to', color: 'warning' }
+    : {
+        text: isPositiveAmount(penalty) ? `Penalty ${formatAmount(penalty)}` : 'No penalty',
+        color: 'textMuted',
+      };
+  return (
+    <BookingSummaryCard
+      booking={refund}
+      badge={<Badge {...getBadgeProps(refund)} />}
+      detail={`Cancelled · ${formatDay(refund.at)}`}
+      note={note}
+      amount={refundAmount ?? grandTotal}
+      amountColor={!isAwaited && isPositiveAmount(refundAmount) ? 'brand' : 'textMuted'}
+      onPress={onPress}
+    />
+  );
+}
