@@ -2,7 +2,7 @@
 const MAX_CACHE_CHARACTERS = 300_000;
 
 /** Matches the endpoints whose data is valid only when fresh, or whose argument is a secret. */
-const TRANSIENT_ENDPOINT_PATTERN = /(Quote|Estimate|Invite|PasswordReset)$/;
+const TRANSIENT_ENDPOINT_PATTERN = /(Quote|Estimate|WalletSummary|Invite|PasswordReset)$/;
 
 function isPersistable({ data, error, endpointName, originalArgs }) {
   const isRefused = error?.status === 403 || error?.status === 404;
