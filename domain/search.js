@@ -22,8 +22,11 @@ const LETTER_REPLACEMENTS = {
   '\u06a9': '\u0643', // keheh → kaf
 };
 const REPLACED_LETTER_PATTERN = new RegExp(`[${Object.keys(LETTER_REPLACEMENTS).join('')}]`, 'g');
-const APOSTROPHE_PATTERN = /['’‘`´ʼʻʾʿ]/g;
-const MARK_OR_TATWEEL_PATTERN = /\p{M}|\u0640/gu;
+const APOSTROPHE_PATTERN = /['’‘`´ʼʻʾʿ＇′‛]/g;
+/** Accents, format characters such as the zero-width non-joiner, tatweel and Hangul fillers. */
+const IGNORED_CHARACTER_PATTERN = /\p{M}|\p{Cf}|[\u0640\u115f\u1160]/gu;
+/** Chinese names have no spaces, so each ideograph is treated as a word. */
+const IDEOGRAPH_PATTERN = /[\u3400-\u9fff]/g;
 
 /**
  * Folds case, accents, Arabic letter variants, digits, apostrophes and hyphens. The result is
@@ -33,7 +36,8 @@ export function normalizeSearchText(text) {
   return convertToWesternDigits(removeInvisibleCharacters(text))
     .replace(APOSTROPHE_PATTERN, '')
     .normalize('NFKD')
-    .replace(MARK_OR_TATWEEL_PATTERN, '')
+    .replace(IGNORED_CHARACTER_PATTERN, '')
+    .replace(IDEOGRAPH_PATTERN, ' $& ')
     .toLowerCase()
     .replace(REPLACED_LETTER_PATTERN, (letter) => LETTER_REPLACEMENTS[letter])
     .replace(/[\s\p{Pd}]+/gu, ' ')

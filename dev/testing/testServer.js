@@ -6,6 +6,7 @@ import { createPool } from '@wakala/server/database/pool';
 import { createTemporaryDatabase, dropDatabase } from '../databases.js';
 import { createApiClient } from './apiClient.js';
 import { createBookingFixtures } from './bookingFixtures.js';
+import { copyBooking, extractPdfText } from './exportFixtures.js';
 import { createRecordFixtures } from './recordFixtures.js';
 import { createTestClock } from './testClock.js';
 
@@ -45,6 +46,8 @@ export async function startTestServer(environment = {}) {
     ...dependencies,
     ...recordFixtures,
     ...createBookingFixtures(recordFixtures),
+    copyBooking,
+    extractPdfText,
     server,
     anonymousClient: createApiClient(baseUrl),
     stopServer,

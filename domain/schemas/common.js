@@ -7,6 +7,7 @@ import {
   MAX_PAGE_SIZE,
 } from '../limits.js';
 import { ZERO_AMOUNT, compareAmounts, formatAmount } from '../money.js';
+import { normalizeSearchText } from '../search.js';
 import { convertToWesternDigits, removeInvisibleCharacters } from '../text.js';
 import { parseTypedAmount } from '../typedAmount.js';
 
@@ -38,11 +39,11 @@ export function createTextSchema(maxLength, typeMessage = 'Enter text') {
     .refine((text) => !UNSTORABLE_CHARACTER_PATTERN.test(text), 'Remove the unreadable characters');
 }
 
-/** A required single line of text. Runs of white space become one space. */
+/** A single line with at least one visible character. Runs of white space become one space. */
 export function createNameSchema(requiredMessage) {
   return createTextSchema(MAX_NAME_LENGTH, requiredMessage)
     .overwrite((text) => text.replace(/\s+/g, ' '))
-    .min(1, requiredMessage);
+    .refine((text) => normalizeSearchText(text) !== '', requiredMessage);
 }
 
 /** Accepts an amount or percentage as typed, and outputs a decimal string with 2 decimals. */

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, radius } from '../constants/theme';
+import { colors, radius, tones } from '../constants/theme';
 import Text from './Text';
 
 const LARGE_SIZE = 56;
@@ -13,12 +13,16 @@ function getInitials(name) {
     .toUpperCase();
 }
 
-export default function Avatar({ name, size = 40 }) {
+export default function Avatar({ name, size = 40, tone = 'brand' }) {
+  const { foreground, background } = tones[tone];
   return (
-    <View aria-hidden style={[styles.avatar, { width: size, height: size }]}>
+    <View
+      aria-hidden
+      style={[styles.avatar, { width: size, height: size, backgroundColor: colors[background] }]}
+    >
       <Text
         variant={size >= LARGE_SIZE ? 'heading' : 'label'}
-        color="brand"
+        color={foreground}
         allowFontScaling={false}
       >
         {getInitials(name)}
@@ -32,6 +36,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.pill,
-    backgroundColor: colors.brandTint,
   },
 });

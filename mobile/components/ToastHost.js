@@ -1,7 +1,9 @@
+import { createContext, useContext, useEffect, useId } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { colors, radius, shadows, spacing } from '../constants/theme';
+import useToast from '../hooks/useToast';
 import Button from './Button';
 import Column from './Column';
 import IconCircle from './IconCircle';
@@ -32,10 +34,32 @@ const TOAST_CONFIG = {
   error: (toast) => renderToast(toast, { icon: 'alert-circle-outline', tone: 'danger' }),
 };
 
-/** Toasts appear in the host that mounted last. A sheet has its own, as it covers the root's. */
+export const ToastHostContext = createContext(null);
+
+/** Shows the current toast if this host mounted last. A sheet has its own, as it covers the root's. */
 export default function ToastHost() {
+  const { toast, topHostId, registerHost } = useContext(ToastHostContext);
+  const { hideToast } = useToast();
   const insets = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} topOffset={insets.top + spacing.sm} />;
+  const hostId = useId();
+  const shownToast = hostId === topHostId ? toast : null;
+
+  useEffect(() => registerHost(hostId), [registerHost, hostId]);
+  useEffect(() => {
+    if (!shownToast) return;
+    const { type, title, message, onRetry } = shownToast;
+    Toast.show({ type, text1: title, text2: message, props: { onRetry } });
+  }, [shownToast]);
+
+  if (!shownToast) return null;
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      topOffset={insets.top + spacing.sm}
+      autoHide={false}
+      onHide={hideToast}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

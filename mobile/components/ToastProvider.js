@@ -1,29 +1,29 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
-import Toast from 'react-native-toast-message';
 import { ToastContext } from '../hooks/useToast';
 import { describeFailure } from '../utils/failures';
-import ToastHost from './ToastHost';
+import ToastHost, { ToastHostContext } from './ToastHost';
 
 const VISIBILITY_MS = { success: 3000, warning: 8000, error: 8000 };
 
+/** Holds the current toast, and the stack of ToastHosts that can show it. */
 export default function ToastProvider({ children }) {
   const [toast, setToast] = useState(null);
+  const [hostIds, setHostIds] = useState([]);
 
-  // An effect runs after a closing sheet has unmounted, so the toast does not disappear with it.
   useEffect(() => {
     if (!toast) return undefined;
-    const { type, title, message, onRetry } = toast;
-    Toast.show({
-      type,
-      text1: title,
-      text2: message,
-      props: { onRetry },
-      visibilityTime: VISIBILITY_MS[type],
-    });
-    AccessibilityInfo.announceForAccessibility([title, message].filter(Boolean).join('. '));
-    return () => Toast.hide();
+    AccessibilityInfo.announceForAccessibility(
+      [toast.title, toast.message].filter(Boolean).join('. '),
+    );
+    const timer = setTimeout(() => setToast(null), VISIBILITY_MS[toast.type]);
+    return () => clearTimeout(timer);
   }, [toast]);
+
+  const registerHost = useCallback((hostId) => {
+    setHostIds((ids) => [...ids, hostId]);
+    return () => setHostIds((ids) => ids.filter((id) => id !== hostId));
+  }, []);
 
   const actions = useMemo(
     () => ({
@@ -32,14 +32,18 @@ export default function ToastProvider({ children }) {
       showFailure: (failure, onRetry) =>
         setToast({ type: 'error', ...describeFailure(failure), onRetry }),
       hideToast: () => setToast(null),
+      hideRetryToast: () =>
+        setToast((currentToast) => (currentToast?.onRetry ? null : currentToast)),
     }),
     [],
   );
 
   return (
     <ToastContext value={actions}>
-      {children}
-      <ToastHost />
+      <ToastHostContext value={{ toast, topHostId: hostIds.at(-1), registerHost }}>
+        {children}
+        <ToastHost />
+      </ToastHostContext>
     </ToastContext>
   );
 }

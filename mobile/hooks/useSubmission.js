@@ -73,7 +73,7 @@ export default function useSubmission({ form, sendRequest, onSuccess, failureHan
   });
   useEffect(
     () => () => {
-      if (hasRetryToastRef.current) toast.hideToast();
+      if (hasRetryToastRef.current) toast.hideRetryToast();
     },
     [toast],
   );

@@ -9,7 +9,8 @@ function createNetworkError(config) {
 /** An axios adapter over real HTTP that records requests and injects faults. A route is "POST /bookings". */
 export function createTestNetwork() {
   const faultsByRoute = new Map();
-  const httpRequests = [];
+  const requests = [];
+  const disconnection = new AbortController();
   const network = {
     isOnline: true,
     requestedRoutes: [],
@@ -21,14 +22,15 @@ export function createTestNetwork() {
       const sendWithFault = faultsByRoute.get(route) ?? sendOverHttp;
       faultsByRoute.delete(route);
       const request = sendWithFault({ ...config, proxy: false });
-      if (sendWithFault === sendOverHttp) httpRequests.push(request);
+      requests.push(request);
       return request;
     },
 
     /** Fails further requests, and waits for the running ones. */
     disconnect() {
       network.isOnline = false;
-      return Promise.allSettled(httpRequests);
+      disconnection.abort();
+      return Promise.allSettled(requests);
     },
 
     /** The next request to `route` does not reach the server. */
@@ -49,9 +51,11 @@ export function createTestNetwork() {
       faultsByRoute.set(
         route,
         ({ signal }) =>
-          new Promise((resolve, reject) =>
-            signal.addEventListener('abort', () => reject(new CanceledError())),
-          ),
+          new Promise((resolve, reject) => {
+            const cancelRequest = () => reject(new CanceledError());
+            signal.addEventListener('abort', cancelRequest);
+            disconnection.signal.addEventListener('abort', cancelRequest);
+          }),
       );
     },
 

@@ -22,9 +22,12 @@ export default function StaySummaryCard({ stay, quote, onEdit }) {
         <HotelIllustration hotelId={quote.hotelId} size={44} />
         <Column shouldGrow>
           <Text variant="subtitle">{quote.hotelName}</Text>
-          <Text variant="caption" color="textMuted">
-            {formatDateRange(stay.checkIn, stay.checkOut)} · {guestSummary}
-          </Text>
+          <Row canWrap>
+            <Text variant="caption" color="textMuted">
+              {formatDateRange(stay.checkIn, stay.checkOut)}
+            </Text>
+            <Text variant="caption">{guestSummary}</Text>
+          </Row>
         </Column>
         {onEdit && (
           <IconButton
