@@ -17,7 +17,7 @@ import {
 
 // No field has a zod default, which would make a PATCH reset the fields that it omits.
 
-export const MAX_STARS = 5;
+export const STAR_RATINGS = [1, 2, 3, 4, 5];
 
 const activeSchema = z.boolean('Choose active or inactive');
 const hotelIdSchema = createIdSchema('Choose a hotel');
@@ -35,7 +35,7 @@ export const hotelDetailQuerySchema = z.object({
 export const hotelSchema = z.object({
   name: createNameSchema('Enter the hotel’s name'),
   city: createNameSchema('Enter the city'),
-  stars: createIntegerSchema({ min: 1, max: MAX_STARS }),
+  stars: z.literal(STAR_RATINGS, 'Choose from 1 to 5 stars'),
   address: noteSchema,
   active: activeSchema,
   cancellationPolicy: cancellationPolicySchema.nullable(),
@@ -46,6 +46,12 @@ export const createHotelSchema = hotelSchema.partial({
   cancellationPolicy: true,
 });
 export const updateHotelSchema = hotelSchema.partial();
+
+/** The form keeps the typed policy while `hasPolicy` is false, in case it is switched on again. */
+export const hotelFormSchema = z.preprocess(
+  ({ hasPolicy, ...hotel }) => (hasPolicy ? hotel : { ...hotel, cancellationPolicy: null }),
+  hotelSchema,
+);
 
 /** A hotel item is a room type or an add-on. */
 export const hotelItemListQuerySchema = pageQuerySchema.extend({ hotelId: idSchema.optional() });

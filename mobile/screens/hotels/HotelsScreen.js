@@ -1,16 +1,17 @@
 import { useState } from 'react';
-import HotelIllustration from '../../components/artwork/HotelIllustration';
+import Button from '../../components/Button';
 import ChipGroup from '../../components/ChipGroup';
 import PagedList from '../../components/PagedList';
 import Screen from '../../components/Screen';
 import SearchField from '../../components/SearchField';
 import NoMatches from '../../components/states/NoMatches';
-import StateMessage from '../../components/states/StateMessage';
 import TabHeader from '../../components/TabHeader';
+import usePermission from '../../hooks/usePermission';
 import useRefetchOnReturn from '../../hooks/useRefetchOnReturn';
 import useSearchText from '../../hooks/useSearchText';
 import { useListCitiesQuery, useListHotelsInfiniteQuery } from '../../services/api/hotelsApi';
 import HotelCard from './HotelCard';
+import NoHotels from './NoHotels';
 
 const ALL_CITIES_OPTION = { value: '', label: 'All cities' };
 
@@ -24,6 +25,7 @@ function useCityOptions(selectedCity) {
 }
 
 export default function HotelsScreen({ navigation }) {
+  const canEdit = usePermission('editCatalog');
   const { text, setText, search } = useSearchText();
   const [city, setCity] = useState('');
   const cityOptions = useCityOptions(city);
@@ -34,6 +36,13 @@ export default function HotelsScreen({ navigation }) {
     setCity('');
   }
 
+  function openAddHotel() {
+    navigation.navigate('AddHotel');
+  }
+
+  const addButton = canEdit && (
+    <Button variant="header" icon="plus" label="Add hotel" isOnlineOnly onPress={openAddHotel} />
+  );
   const cityChips = cityOptions.length > 0 && (
     <ChipGroup
       label="City"
@@ -42,23 +51,18 @@ export default function HotelsScreen({ navigation }) {
       onChange={setCity}
     />
   );
-  const noHotels = (
-    <StateMessage
-      illustration={<HotelIllustration size={132} />}
-      title="No hotels"
-      message="Hotels appear here as soon as they are on sale."
-    />
-  );
 
   return (
     <Screen>
-      <TabHeader title="Hotels">
+      <TabHeader title="Hotels" action={addButton}>
         <SearchField placeholder="Hotel name" value={text} onChange={setText} />
       </TabHeader>
       <PagedList
         query={query}
         header={cityChips}
-        emptyState={search || city ? <NoMatches onClear={clearFilters} /> : noHotels}
+        emptyState={
+          search || city ? <NoMatches onClear={clearFilters} /> : <NoHotels onAdd={openAddHotel} />
+        }
         renderItem={(hotel) => (
           <HotelCard
             hotel={hotel}

@@ -1,3 +1,6 @@
+import AddHotelScreen from './AddHotelScreen';
+import AvailabilityScreen from './AvailabilityScreen';
+import EditHotelScreen from './EditHotelScreen';
 import HotelDetailScreen from './HotelDetailScreen';
 import HotelsScreen from './HotelsScreen';
 
@@ -12,4 +15,7 @@ export const tabs = [
 ];
 export const screens = [
   { name: 'HotelDetail', component: HotelDetailScreen, permission: 'viewHotels' },
+  { name: 'AddHotel', component: AddHotelScreen, permission: 'editCatalog' },
+  { name: 'EditHotel', component: EditHotelScreen, permission: 'editCatalog' },
+  { name: 'Availability', component: AvailabilityScreen, permission: 'editCatalog' },
 ];

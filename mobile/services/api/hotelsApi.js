@@ -1,5 +1,21 @@
 import { baseApi } from './baseApi';
-import { definePagedQuery, omitEmptyValues } from './requests';
+import { buildIdempotentRequest, definePagedQuery, omitEmptyValues } from './requests';
+
+const CATALOG_WRITE_TAGS = ['Catalog', 'Activity'];
+
+function defineCreateMutation(builder, url) {
+  return builder.mutation({
+    query: (request) => buildIdempotentRequest('POST', url, request),
+    invalidatesTags: CATALOG_WRITE_TAGS,
+  });
+}
+
+function defineUpdateMutation(builder, url, extraTags = []) {
+  return builder.mutation({
+    query: ({ id, ...data }) => ({ method: 'PATCH', url: `${url}/${id}`, data }),
+    invalidatesTags: [...CATALOG_WRITE_TAGS, ...extraTags],
+  });
+}
 
 export const hotelsApi = baseApi.injectEndpoints({
   endpoints: (builder) => ({
@@ -18,7 +34,34 @@ export const hotelsApi = baseApi.injectEndpoints({
       }),
       providesTags: ['Catalog', 'PricingRule'],
     }),
+    createHotel: defineCreateMutation(builder, '/hotels'),
+    // A pricing rule includes its hotel's name.
+    updateHotel: defineUpdateMutation(builder, '/hotels', ['PricingRule']),
+    createRoomType: defineCreateMutation(builder, '/room-types'),
+    updateRoomType: defineUpdateMutation(builder, '/room-types'),
+    createAddOn: defineCreateMutation(builder, '/add-ons'),
+    updateAddOn: defineUpdateMutation(builder, '/add-ons'),
+    createStopSale: builder.mutation({
+      query: (data) => ({ method: 'POST', url: '/stop-sales', data }),
+      invalidatesTags: CATALOG_WRITE_TAGS,
+    }),
+    deleteStopSale: builder.mutation({
+      query: ({ id, ...params }) => ({ method: 'DELETE', url: `/stop-sales/${id}`, params }),
+      invalidatesTags: CATALOG_WRITE_TAGS,
+    }),
   }),
 });
 
-export const { useListHotelsInfiniteQuery, useListCitiesQuery, useGetHotelQuery } = hotelsApi;
+export const {
+  useListHotelsInfiniteQuery,
+  useListCitiesQuery,
+  useGetHotelQuery,
+  useCreateHotelMutation,
+  useUpdateHotelMutation,
+  useCreateRoomTypeMutation,
+  useUpdateRoomTypeMutation,
+  useCreateAddOnMutation,
+  useUpdateAddOnMutation,
+  useCreateStopSaleMutation,
+  useDeleteStopSaleMutation,
+} = hotelsApi;
