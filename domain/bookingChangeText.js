@@ -58,29 +58,43 @@ function listAddOnChanges(booking, quote) {
   }));
 }
 
-/** Lists what `stay` and its priced `quote` change in `booking`. It is empty if they change nothing. */
-export function listBookingChanges(booking, stay, quote) {
-  const changedBooking = { ...quote, ...stay };
+function omitUnchangedValues(changes) {
+  return changes.filter(({ oldValue, newValue }) => oldValue !== newValue);
+}
+
+/** Lists the changes that do not depend on add-on quantities. */
+export function listStayChanges(booking, stay, quote) {
   const compareField = (label, formatValue) => ({
     label,
     oldValue: formatValue(booking),
-    newValue: formatValue(changedBooking),
+    newValue: formatValue({ ...quote, ...stay }),
   });
-  const changes = [
+  const changes = omitUnchangedValues([
     compareField('Dates', ({ checkIn, checkOut }) => formatDateRange(checkIn, checkOut)),
-    compareField('Rooms', ({ rooms }) => String(rooms)),
-    ...listGuestChanges(booking.guests, stay.guests),
-    ...listAddOnChanges(booking, quote),
     compareField(
       'Free cancellation through',
       ({ freeCancellationDeadline: date }) => date && formatDate(date),
     ),
-    compareField('Total', ({ grandTotal }) => formatAmount(grandTotal)),
-  ].filter(({ oldValue, newValue }) => oldValue !== newValue);
+    compareField('Rooms', ({ rooms }) => String(rooms)),
+    ...listGuestChanges(booking.guests, stay.guests),
+  ]);
 
   // Room types are compared by id, since two of them can have the same name.
   if (booking.roomTypeId === stay.roomTypeId) return changes;
   return [compareField('Room type', ({ roomTypeName }) => roomTypeName), ...changes];
+}
+
+/** Lists what `stay` and its priced `quote` change in `booking`. It is empty if they change nothing. */
+export function listBookingChanges(booking, stay, quote) {
+  const totalChange = {
+    label: 'Total',
+    oldValue: formatAmount(booking.grandTotal),
+    newValue: formatAmount(quote.grandTotal),
+  };
+  return [
+    ...listStayChanges(booking, stay, quote),
+    ...omitUnchangedValues([...listAddOnChanges(booking, quote), totalChange]),
+  ];
 }
 
 /** Formats a total's `difference` as "SAR 540.00 debited", "SAR 540.00 refunded" or "Total unchanged". */

@@ -1,2 +1,6 @@
+import ChangeBookingScreen from './ChangeBookingScreen';
+
 export const tabs = [];
-export const screens = [];
+export const screens = [
+  { name: 'ChangeBooking', component: ChangeBookingScreen, permission: 'changeBookings' },
+];
