@@ -2,13 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { calculateFunding } from '@wakala/domain/wallet';
 import QuotePlaceholder from '../../components/booking/QuotePlaceholder';
 import RequoteSheet from '../../components/booking/RequoteSheet';
+import useWalletQuery from '../../components/booking/useWalletQuery';
 import WalletStrip from '../../components/booking/WalletStrip';
 import Header from '../../components/Header';
 import Screen from '../../components/Screen';
 import QueryView from '../../components/states/QueryView';
 import useBlockBack from '../../hooks/useBlockBack';
-import usePollingOptions from '../../hooks/usePollingOptions';
-import { useGetAgencyQuery } from '../../services/api/agenciesApi';
 import { isRefusal } from '../../utils/failures';
 import ConfirmFooter from './ConfirmFooter';
 import DraftAddOnList from './DraftAddOnList';
@@ -16,16 +15,11 @@ import useDraftField from './useDraftField';
 import useDraftQuote from './useDraftQuote';
 import useDraftSubmission from './useDraftSubmission';
 
-const WALLET_POLLING_INTERVAL_MS = 5000;
-
 export default function ConfirmDraft({ draftId, stay }) {
   const navigation = useNavigation();
   const quote = useDraftField(draftId, 'quote');
   const isOutcomeUnknown = useDraftField(draftId, 'isOutcomeUnknown');
-  const agencyQuery = useGetAgencyQuery(
-    stay.agencyId,
-    usePollingOptions(WALLET_POLLING_INTERVAL_MS),
-  );
+  const agencyQuery = useWalletQuery(stay.agencyId);
   const { quoteQuery, showQuote, hasRemovedAddOns, requote, closeRequote } = useDraftQuote(
     draftId,
     stay,

@@ -2,7 +2,7 @@ import { formatMoney } from '@wakala/domain/money';
 import { applyQuantities } from '@wakala/domain/pricing';
 import { calculateFunding } from '@wakala/domain/wallet';
 import ExpandableTotal from '../../components/booking/ExpandableTotal';
-import FooterStrip from '../../components/booking/FooterStrip';
+import UnknownOutcomeStrip from '../../components/booking/UnknownOutcomeStrip';
 import WalletStrip from '../../components/booking/WalletStrip';
 import Button from '../../components/Button';
 import Footer from '../../components/Footer';
@@ -27,12 +27,7 @@ export default function ConfirmFooter({ draftId, quote, wallet, submission }) {
     <Footer>
       <ExpandableTotal quote={pricedQuote} />
       {isRetry ? (
-        <FooterStrip
-          tone="warning"
-          icon="help-circle-outline"
-          title="This may already have gone through"
-          message="Try again. You will not be charged twice."
-        />
+        <UnknownOutcomeStrip />
       ) : (
         <WalletStrip wallet={wallet} amount={pricedQuote.grandTotal} />
       )}

@@ -9,10 +9,10 @@ import ScrollContent from '../../components/ScrollContent';
 import OfflineBanner from '../../components/states/OfflineBanner';
 import RoomTotalFooter from '../../components/stay/RoomTotalFooter';
 import StayFields from '../../components/stay/StayFields';
+import useRoomTypeRates from '../../components/stay/useRoomTypeRates';
 import useStayForm from '../../components/stay/useStayForm';
 import usePermission from '../../hooks/usePermission';
 import { useGetAgencyQuery } from '../../services/api/agenciesApi';
-import { useGetHotelQuery } from '../../services/api/hotelsApi';
 import { draftRemoved, selectDraft, stayEdited } from '../../store/bookingDraftsSlice';
 import { describeFailure } from '../../utils/failures';
 
@@ -22,16 +22,8 @@ function hasDiscardableInput(draft) {
   return draft.stay.checkIn !== '' || draft.stay.guests.some((guest) => guest.fullName !== '');
 }
 
-/** Returns the active room types, with `nightlyRate` only once it is known for the agency and date. */
-function useRoomTypeRates(hotel, { agencyId, checkIn }) {
-  const { currentData } = useGetHotelQuery(
-    { hotelId: hotel.id, agencyId, checkIn },
-    { skip: !agencyId },
-  );
-  const roomTypes =
-    currentData?.roomTypes ??
-    hotel.roomTypes.map((roomType) => ({ ...roomType, nightlyRate: null }));
-  return roomTypes.filter((roomType) => roomType.active);
+function isActive(roomType) {
+  return roomType.active;
 }
 
 export default function NewBookingForm({ draftId, hotel, initialStay, isAgencyFixed }) {
@@ -48,12 +40,12 @@ export default function NewBookingForm({ draftId, hotel, initialStay, isAgencyFi
   }
 
   const { form, submitStay } = useStayForm({
-    roomTypes: hotel.roomTypes.filter((roomType) => roomType.active),
+    roomTypes: hotel.roomTypes.filter(isActive),
     initialStay,
     onSubmit: openConfirm,
   });
   const [agencyId, checkIn] = useWatch({ control: form.control, name: ['agencyId', 'checkIn'] });
-  const roomTypes = useRoomTypeRates(hotel, { agencyId, checkIn });
+  const roomTypes = useRoomTypeRates(hotel, { agencyId, checkIn }).filter(isActive);
   const { currentData: agency } = useGetAgencyQuery(agencyId, { skip: !agencyId });
 
   const { subscribe } = form;
