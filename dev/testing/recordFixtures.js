@@ -18,10 +18,17 @@ export function createRecordFixtures(dependencies) {
   let financeUserPromise;
 
   /** An agency role gets a new agency unless `agencyId` is given. */
-  async function createUser({ role = 'agencyAgent', agencyId, password, ...fields } = {}) {
+  async function createUser({
+    role = 'agencyAgent',
+    displayName = 'Omar Farouk',
+    agencyId,
+    password,
+    ...fields
+  } = {}) {
     return insertRow(db, 'users', {
       email: `user-${randomBytes(4).toString('hex')}@agency.example`,
-      displayName: 'Omar Farouk',
+      displayName,
+      searchText: normalizeSearchText(displayName),
       passwordHash: password && (await hashPassword(password)),
       role,
       agencyId: AGENCY_ROLES.includes(role) ? (agencyId ?? (await createAgency()).id) : null,
