@@ -1,2 +1,4 @@
+import UsersScreen from './UsersScreen';
+
 export const tabs = [];
-export const screens = [];
+export const screens = [{ name: 'Users', component: UsersScreen, permission: 'viewUsers' }];
