@@ -12,7 +12,7 @@ import { colors, radius, shadows, sizes, spacing } from '../../constants/theme';
 const KEYBOARD_CLEARANCE = sizes.button + 2 * sizes.field;
 
 /** The logo above a white panel, for the screens that need no session. */
-export default function AuthLayout({ title, children }) {
+export default function AuthLayout({ title, backButton, children }) {
   const insets = useSafeAreaInsets();
   return (
     <KeyboardAwareScrollView
@@ -23,6 +23,7 @@ export default function AuthLayout({ title, children }) {
       contentContainerStyle={styles.content}
     >
       <BrandBackground style={[styles.brand, { paddingTop: insets.top + spacing.xl }]}>
+        <View style={[styles.backButton, { top: insets.top + spacing.sm }]}>{backButton}</View>
         <FadeInView style={styles.logo}>
           <SvgXml xml={LOGO_SVG} />
         </FadeInView>
@@ -34,9 +35,11 @@ export default function AuthLayout({ title, children }) {
         </Text>
       </BrandBackground>
       <View style={[styles.panel, { paddingBottom: insets.bottom + spacing.xl }]}>
-        <Text variant="title" role="heading">
-          {title}
-        </Text>
+        {Boolean(title) && (
+          <Text variant="title" role="heading">
+            {title}
+          </Text>
+        )}
         {children}
       </View>
     </KeyboardAwareScrollView>
@@ -53,6 +56,7 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     paddingBottom: radius.sheet + spacing.xl,
   },
+  backButton: { position: 'absolute', left: spacing.lg },
   logo: {
     marginBottom: spacing.md,
     padding: spacing.lg + spacing.xs,

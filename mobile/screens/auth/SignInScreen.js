@@ -1,5 +1,6 @@
 import { loginSchema } from '@wakala/domain/schemas/auth';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import Button from '../../components/Button';
 import EmailField from '../../components/forms/EmailField';
@@ -7,13 +8,17 @@ import PasswordField from '../../components/forms/PasswordField';
 import Notice from '../../components/Notice';
 import OfflineBanner from '../../components/states/OfflineBanner';
 import Text from '../../components/Text';
+import { spacing } from '../../constants/theme';
 import useSchemaForm from '../../hooks/useSchemaForm';
+import useSheet from '../../hooks/useSheet';
 import useSubmission from '../../hooks/useSubmission';
 import { useSignInMutation } from '../../services/api/authApi';
 import { selectSessionEndReason } from '../../store/sessionSlice';
 import { startSession } from '../../store/sessionThunks';
 import { describeFailure } from '../../utils/failures';
 import AuthLayout from './AuthLayout';
+import ResetAdviceSheet from './ResetAdviceSheet';
+import SingleSignOn from './SingleSignOn';
 
 export default function SignInScreen() {
   const dispatch = useDispatch();
@@ -21,6 +26,14 @@ export default function SignInScreen() {
   const [refusal, setRefusal] = useState(sessionEndReason && { code: sessionEndReason });
   const [signIn] = useSignInMutation();
   const form = useSchemaForm(loginSchema, { email: '', password: '' });
+  const { sheet, openSheet } = useSheet();
+
+  function openResetAdvice() {
+    openSheet(ResetAdviceSheet, {
+      title: 'Forgot your password?',
+      message: 'Wakala sends no email. Ask your administrator for a reset link.',
+    });
+  }
 
   function sendCredentials(credentials) {
     setRefusal(null);
@@ -57,10 +70,22 @@ export default function SignInScreen() {
         enterKeyHint="go"
         onSubmitEditing={() => submit()}
       />
+      <Button
+        variant="text"
+        label="Forgot password?"
+        style={styles.forgotPassword}
+        onPress={openResetAdvice}
+      />
       <Button label="Sign in" isLoading={isSubmitting} onPress={submit} />
+      <SingleSignOn />
       <Text variant="caption" color="textMuted" align="center">
         {'For approved business accounts only.\nAsk your administrator for an invite.'}
       </Text>
+      {sheet}
     </AuthLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  forgotPassword: { alignSelf: 'flex-end', margin: -spacing.sm },
+});
