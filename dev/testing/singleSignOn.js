@@ -80,5 +80,5 @@ export function createSsoClient({ baseUrl, anonymousClient }) {
     return exchangeCode(await obtainCode(form), fields);
   }
 
-  return { startQuery, startUrl, obtainCode, exchangeCode, signIn };
+  return { codeVerifier, startQuery, startUrl, obtainCode, exchangeCode, signIn };
 }
