@@ -26,7 +26,7 @@ export default function AddAgencyScreen({ navigation }) {
 
   const submission = useSubmission({
     form,
-    sendRequest: (values) => createAgency(values).unwrap(),
+    sendRequest: (values, idempotencyKey) => createAgency({ ...values, idempotencyKey }).unwrap(),
     onSuccess: openAgency,
   });
 

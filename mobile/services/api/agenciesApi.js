@@ -1,5 +1,5 @@
 import { baseApi } from './baseApi';
-import { definePagedQuery } from './requests';
+import { buildIdempotentRequest, definePagedQuery } from './requests';
 
 export const agenciesApi = baseApi.injectEndpoints({
   endpoints: (builder) => ({
@@ -12,7 +12,7 @@ export const agenciesApi = baseApi.injectEndpoints({
       providesTags: ['Agency', 'PricingRule'],
     }),
     createAgency: builder.mutation({
-      query: (data) => ({ method: 'POST', url: '/agencies', data }),
+      query: (request) => buildIdempotentRequest('POST', '/agencies', request),
       invalidatesTags: ['Agency', 'Activity'],
     }),
     updateAgency: builder.mutation({

@@ -1,5 +1,5 @@
 import { baseApi } from './baseApi';
-import { definePagedQuery } from './requests';
+import { buildIdempotentRequest, definePagedQuery } from './requests';
 
 const PRICING_RULE_WRITE_TAGS = ['PricingRule', 'Activity'];
 
@@ -7,11 +7,10 @@ export const pricingRulesApi = baseApi.injectEndpoints({
   endpoints: (builder) => ({
     listPricingRules: definePagedQuery(builder, {
       buildRequest: (params) => ({ url: '/pricing-rules', params }),
-      // A rule holds its hotel's name.
-      providesTags: ['PricingRule', 'Catalog'],
+      providesTags: ['PricingRule'],
     }),
     createPricingRule: builder.mutation({
-      query: (data) => ({ method: 'POST', url: '/pricing-rules', data }),
+      query: (request) => buildIdempotentRequest('POST', '/pricing-rules', request),
       invalidatesTags: PRICING_RULE_WRITE_TAGS,
     }),
     updatePricingRule: builder.mutation({

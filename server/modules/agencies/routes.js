@@ -33,13 +33,10 @@ export default async function registerAgencyRoutes(server) {
   server.post(
     '/agencies',
     {
-      config: { permission: 'editAgencies' },
+      config: { permission: 'editAgencies', isIdempotent: true, isIdempotencyKeyOptional: true },
       schema: { body: createAgencySchema, response: { 201: agencyResponse } },
     },
-    ({ context, body }, reply) => {
-      reply.code(201);
-      return createAgency(context, body);
-    },
+    ({ context, body }) => createAgency(context, body),
   );
 
   server.patch(

@@ -7,7 +7,7 @@ import { ValidationError } from '../../errors.js';
 import { listChanges } from '../activity/listChanges.js';
 import { recordActivity } from '../activity/recordActivity.js';
 import { hasDefaultPricingRule } from '../pricingRules/queries.js';
-import { insertPricingRule } from '../pricingRules/service.js';
+import { createPricingRule } from '../pricingRules/service.js';
 import { getAgency, lockAgency } from './access.js';
 import { findAgencyByName, findAgencyPage, lockAgencyName } from './queries.js';
 
@@ -22,7 +22,7 @@ const EVENTS_BY_STATUS = {
   suspended: { type: 'agency.suspended', verb: 'Suspended' },
 };
 
-/** Refusing a duplicate name keeps a repeated create request from adding a second agency. */
+/** Staff choose the wallet to debit or top up by the agency's name, so names must differ. */
 async function assertNameAvailable(db, name) {
   const searchText = normalizeSearchText(name);
   await lockAgencyName(db, searchText);
@@ -68,24 +68,25 @@ export async function getAgencyDetail(context, agencyId) {
   };
 }
 
-/** `markupPercent`, if given, becomes an open-ended global rule from the business date. */
-export function createAgency(requestContext, { markupPercent, ...fields }) {
-  return runInTransaction(requestContext, async (context) => {
-    const { db, now, businessDate } = context;
-    await assertNameAvailable(db, fields.name);
-    const searchText = normalizeSearchText(fields.name);
-    const agency = await insertRow(db, 'agencies', { ...fields, searchText, createdAt: now });
-    await recordAgencyActivity(context, agency, { type: 'agency.created', verb: 'Added' });
-    if (markupPercent !== undefined) {
-      await insertPricingRule(context, {
-        agencyId: agency.id,
-        type: 'percentMarkup',
-        value: markupPercent,
-        validFrom: businessDate,
-      });
-    }
-    return agency;
-  });
+/**
+ * `markupPercent`, if given, becomes an open-ended global rule from the business date.
+ * `context.db` must be a transaction.
+ */
+export async function createAgency(context, { markupPercent, ...fields }) {
+  const { db, now, businessDate } = context;
+  await assertNameAvailable(db, fields.name);
+  const searchText = normalizeSearchText(fields.name);
+  const agency = await insertRow(db, 'agencies', { ...fields, searchText, createdAt: now });
+  await recordAgencyActivity(context, agency, { type: 'agency.created', verb: 'Added' });
+  if (markupPercent !== undefined) {
+    await createPricingRule(context, {
+      agencyId: agency.id,
+      type: 'percentMarkup',
+      value: markupPercent,
+      validFrom: businessDate,
+    });
+  }
+  return agency;
 }
 
 export function updateAgency(requestContext, agencyId, fields) {

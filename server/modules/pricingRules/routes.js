@@ -30,13 +30,10 @@ export default async function registerPricingRuleRoutes(server) {
   server.post(
     '/pricing-rules',
     {
-      config: { permission: 'editAgencies' },
+      config: { permission: 'editAgencies', isIdempotent: true, isIdempotencyKeyOptional: true },
       schema: { body: pricingRuleSchema, response: { 201: pricingRuleResponse } },
     },
-    ({ context, body }, reply) => {
-      reply.code(201);
-      return createPricingRule(context, body);
-    },
+    ({ context, body }) => createPricingRule(context, body),
   );
 
   server.patch(

@@ -5,13 +5,19 @@ import { findRow, insertRow, lockRow, updateRow } from '../../database/statement
 import { NotFoundError, ValidationError } from '../../errors.js';
 import { listChanges } from '../activity/listChanges.js';
 import { recordActivity } from '../activity/recordActivity.js';
-import { getAgency } from '../agencies/access.js';
 import { deletePricingRuleRow, findPricingRule, findPricingRulePage } from './queries.js';
 
 const CHANGE_FORMATTERS = { Hotel: formatRuleScope, Markup: formatMarkup, Dates: formatRuleDates };
 
-async function assertHotelExists(db, hotelId) {
-  if (!(await findRow(db, 'hotels', hotelId))) throw new NotFoundError('hotelId', hotelId);
+async function assertReferencesExist(db, { agencyId, hotelId }) {
+  if (agencyId && !(await findRow(db, 'agencies', agencyId))) {
+    throw new ValidationError(`agencyId (${agencyId}) does not exist`, {
+      agencyId: 'Choose an agency',
+    });
+  }
+  if (hotelId && !(await findRow(db, 'hotels', hotelId))) {
+    throw new ValidationError(`hotelId (${hotelId}) does not exist`, { hotelId: 'Choose a hotel' });
+  }
 }
 
 /** Checks the constraints that involve both stored and updated fields. */
@@ -45,24 +51,18 @@ function recordPricingActivity(context, rule, { type, verb, changes }) {
   return recordActivity(context, { type, refId: agencyId, agencyId, summary, changes });
 }
 
-/** Writes a rule and its activity event. `context.db` must be a transaction. */
-export async function insertPricingRule(context, fields) {
-  const { id } = await insertRow(context.db, 'pricing_rules', fields);
-  const rule = await findPricingRule(context.db, id);
-  await recordPricingActivity(context, rule, { type: 'pricing.created', verb: 'Added' });
-  return rule;
-}
-
 export function listPricingRules({ db }, query) {
   return findPricingRulePage(db, query);
 }
 
-export function createPricingRule(requestContext, fields) {
-  return runInTransaction(requestContext, async (context) => {
-    await getAgency(context, fields.agencyId);
-    if (fields.hotelId) await assertHotelExists(context.db, fields.hotelId);
-    return insertPricingRule(context, fields);
-  });
+/** `context.db` must be a transaction. */
+export async function createPricingRule(context, fields) {
+  const { db } = context;
+  await assertReferencesExist(db, fields);
+  const { id } = await insertRow(db, 'pricing_rules', fields);
+  const rule = await findPricingRule(db, id);
+  await recordPricingActivity(context, rule, { type: 'pricing.created', verb: 'Added' });
+  return rule;
 }
 
 export function updatePricingRule(requestContext, pricingRuleId, fields) {
@@ -70,7 +70,7 @@ export function updatePricingRule(requestContext, pricingRuleId, fields) {
     const { db } = context;
     const oldRule = await lockPricingRule(db, pricingRuleId);
     assertValidUpdate(oldRule, fields);
-    if (fields.hotelId) await assertHotelExists(db, fields.hotelId);
+    await assertReferencesExist(db, fields);
 
     await updateRow(db, 'pricing_rules', pricingRuleId, fields);
     const rule = await findPricingRule(db, pricingRuleId);

@@ -17,7 +17,7 @@ export default function AddRuleSheet({ agencyId, onClose }) {
     <PricingRuleSheet
       title="New pricing rule"
       initialRule={{ ...EMPTY_RULE, agencyId, validFrom: businessDate }}
-      saveRule={(values) => createRule(values).unwrap()}
+      saveRule={(values, idempotencyKey) => createRule({ ...values, idempotencyKey }).unwrap()}
       onClose={onClose}
     />
   );

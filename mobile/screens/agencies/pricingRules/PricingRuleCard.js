@@ -47,7 +47,10 @@ export default function PricingRuleCard({ rule, agencyRules, onEdit, onDelete })
       </Row>
       <Row>
         <Column shouldGrow>
-          <Text variant="heading" color={status === 'ended' || isOverridden ? 'textMuted' : 'text'}>
+          <Text
+            variant="subtitle"
+            color={status === 'ended' || isOverridden ? 'textMuted' : 'text'}
+          >
             {formatMarkup(rule)}
           </Text>
           {isOverridden && (

@@ -5,7 +5,7 @@ import useSubmission from '../../../hooks/useSubmission';
 import useToast from '../../../hooks/useToast';
 import PricingRuleFields from './PricingRuleFields';
 
-/** Edits `initialRule`, and submits the valid values to `saveRule`, which returns a promise. */
+/** Edits `initialRule`, and submits it with `saveRule(values, idempotencyKey)`. */
 export default function PricingRuleSheet({ title, initialRule, saveRule, onClose }) {
   const toast = useToast();
   const form = useSchemaForm(pricingRuleSchema, initialRule);

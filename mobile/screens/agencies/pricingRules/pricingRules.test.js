@@ -2,7 +2,14 @@ import { screen } from '@testing-library/react-native';
 import { pickDate, pressButton, pressOption, typeText } from '../../../testing/interactions';
 import { openAgency } from '../../../testing/openAgency';
 
-const { createAgency, createHotel, createPricingRule, createRoomType, updateRecord } = testServer;
+const {
+  createAgency,
+  createClientForRole,
+  createHotel,
+  createPricingRule,
+  createRoomType,
+  updateRecord,
+} = testServer;
 
 /** Opens the rules of an agency whose one rule is 10% at all hotels, from 1 January 2027. */
 async function openPricingRules(ruleFields) {
@@ -90,4 +97,19 @@ test('a deletion retried after a lost response is reported as a success', async 
   await pressButton('Retry');
 
   expect(await screen.findByText('Rule deleted')).toBeOnTheScreen();
+});
+
+test('a new rule retried after a lost response is added once', async () => {
+  const { network, rule } = await openPricingRules();
+  await pressButton('Add rule');
+  await typeText('Markup', '15');
+  network.dropNextResponse('POST /pricing-rules');
+  await pressButton('Save rule');
+
+  await pressButton('Retry');
+
+  await screen.findByText('Rule saved');
+  const client = await createClientForRole('finance');
+  const { body } = await client.get('/pricing-rules', { agencyId: rule.agencyId });
+  expect(body.items.map(({ value }) => value)).toEqual(['15.00', '10.00']);
 });
