@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import Button from '../../components/Button';
 import Row from '../../components/Row';
+import { spacing } from '../../constants/theme';
 import usePermission from '../../hooks/usePermission';
 
 const STATUS_BUTTONS = {
@@ -47,5 +48,4 @@ export default function AgencyActions({ agency, onOpenSheet }) {
   );
 }
 
-// The buttons are equally wide, until large text needs more than the minimum for one of them.
-const styles = StyleSheet.create({ button: { flexGrow: 1, minWidth: '38%' } });
+const styles = StyleSheet.create({ button: { flex: 1, paddingHorizontal: spacing.xs } });

@@ -51,7 +51,7 @@ export default function AgencyDetailScreen({ navigation, route }) {
             <Notice
               tone="warning"
               title="Some stays will sell at the net rate"
-              message="No rule for all hotels is in force without an end date."
+              message="No open-ended rule for all hotels is in force."
             />
           )}
           <ListCard>
@@ -73,7 +73,7 @@ export default function AgencyDetailScreen({ navigation, route }) {
       <Header
         title={query.currentData?.name ?? 'Agency'}
         subtitle={query.currentData?.contactEmail}
-        hasOverlap
+        hasOverlap={query.currentData !== undefined}
       />
       <QueryView query={query} subject="this agency">
         {renderAgency}

@@ -44,7 +44,11 @@ export default function MyAgencyScreen() {
 
   return (
     <Screen>
-      <TabHeader title="My Agency" overline={agencyName} hasOverlap />
+      <TabHeader
+        title="My Agency"
+        overline={agencyName}
+        hasOverlap={query.currentData !== undefined}
+      />
       <QueryView query={query} subject="this agency">
         {renderAgency}
       </QueryView>

@@ -19,12 +19,10 @@ import { formatTimestamp } from '../../../utils/timestamps';
 function describeLatestTransaction(transaction) {
   if (!transaction) return { message: 'No top-up or adjustment yet' };
   const { type, amount, createdAt, byUserName, note } = transaction;
+  const attribution = `${formatTimestamp(createdAt)} · ${isolateText(byUserName)}`;
   return {
     title: `Latest: ${WALLET_TRANSACTION_LABELS[type].toLowerCase()} of ${formatSignedAmount(amount)}`,
-    message: [formatTimestamp(createdAt), byUserName, note]
-      .filter(Boolean)
-      .map(isolateText)
-      .join(' · '),
+    message: note ? `${attribution}\n${note}` : attribution,
   };
 }
 

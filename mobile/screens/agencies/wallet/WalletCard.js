@@ -26,6 +26,7 @@ function Figure({ label, ...moneyProps }) {
 export default function WalletCard({ agency, children }) {
   const { walletBalance, creditLimit, status } = agency;
   const availableFunds = calculateAvailableFunds(agency);
+  const canBook = status === 'active' && isPositiveAmount(availableFunds);
   return (
     <Card>
       <Column>
@@ -49,7 +50,7 @@ export default function WalletCard({ agency, children }) {
           testID="available-funds"
           label="Available to book"
           amount={availableFunds}
-          color={isPositiveAmount(availableFunds) ? 'brand' : 'danger'}
+          color={canBook ? 'brand' : 'textMuted'}
         />
       </Row>
       {children}
