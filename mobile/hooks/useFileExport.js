@@ -6,25 +6,24 @@ import { downloadApiFile } from '../services/fileDownload';
 import useAdapters from './useAdapters';
 import useSubmission from './useSubmission';
 
-const INITIAL_PROGRESS = { bytesWritten: 0, totalBytes: -1 };
-
 /**
- * Downloads the API route `url` and opens the share sheet. `progress` is
- * `{ bytesWritten, totalBytes }` during the download, and otherwise null. Leaving the screen
- * cancels the download. `failureHandlers` is passed to useSubmission.
+ * `startExport(format)` downloads the `{ url, params, fileName }` that `buildRequest(format)`
+ * returns, and opens the share sheet. `progress` is `{ format, bytesWritten, totalBytes }` during
+ * the download, and otherwise null. Leaving the screen cancels the download.
  */
-export default function useFileExport({ url, params, fileName, format, failureHandlers }) {
+export default function useFileExport(buildRequest) {
   const dispatch = useDispatch();
   const { downloadFile, shareFile } = useAdapters();
   const [progress, setProgress] = useState(null);
   const abortControllerRef = useRef(null);
 
-  async function downloadAndShareFile() {
+  async function downloadAndShareFile(format) {
     abortControllerRef.current = new AbortController();
     const { signal } = abortControllerRef.current;
-    setProgress(INITIAL_PROGRESS);
+    const onProgress = (byteCounts) => setProgress({ format, ...byteCounts });
+    onProgress({ bytesWritten: 0, totalBytes: -1 });
     const file = await dispatch(
-      downloadApiFile(downloadFile, { url, params, fileName, signal, onProgress: setProgress }),
+      downloadApiFile(downloadFile, { ...buildRequest(format), signal, onProgress }),
     ).finally(() => setProgress(null));
     if (file) await shareFile(file, MIME_TYPES_BY_FORMAT[format]);
   }
@@ -32,6 +31,6 @@ export default function useFileExport({ url, params, fileName, format, failureHa
   const cancelExport = useCallback(() => abortControllerRef.current?.abort(), []);
   useFocusEffect(useCallback(() => cancelExport, [cancelExport]));
 
-  const submission = useSubmission({ sendRequest: downloadAndShareFile, failureHandlers });
+  const submission = useSubmission({ sendRequest: downloadAndShareFile });
   return { startExport: submission.submit, cancelExport, progress };
 }

@@ -4,18 +4,17 @@ import useFileExport from '../../hooks/useFileExport';
 
 /** Shares the PDF of `booking`. Other props go to its Button. */
 export default function ExportBookingButton({ booking, ...buttonProps }) {
-  const { startExport, progress } = useFileExport({
+  const { startExport, progress } = useFileExport(() => ({
     url: `/bookings/${booking.id}/pdf`,
     fileName: getBookingFileName(booking),
-    format: 'pdf',
-  });
+  }));
   return (
     <Button
       label="Export PDF"
       icon="export-variant"
       isOnlineOnly
       isLoading={progress !== null}
-      onPress={startExport}
+      onPress={() => startExport('pdf')}
       {...buttonProps}
     />
   );

@@ -1,2 +1,4 @@
+import ReportsScreen from './ReportsScreen';
+
 export const tabs = [];
-export const screens = [];
+export const screens = [{ name: 'Reports', component: ReportsScreen, permission: 'exportReports' }];
