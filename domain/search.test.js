@@ -12,6 +12,8 @@ for (const [typedText, storedText] of [
   ['οδυσσευσ', 'ΟΔΥΣΣΕΎΣ'],
   ["o'brien", 'O’Brien'],
   ["sa'id", 'Saʿīd'],
+  ["o'brien", 'O\uff07Brien'],
+  ["o'brien", 'O\u2032Brien'],
   ['obrien', "O'Brien"],
   ['al farsi', 'Al-Farsi'],
   [' bk-270108-0412 ', 'BK-270108-0412'],
@@ -24,6 +26,8 @@ for (const [typedText, storedText] of [
   ['محمد', 'مُحَمَّد'],
   ['محمد', 'محـــمد'],
   ['علي اكبر', 'علی اکبر'],
+  ['عليرضا', 'علی\u200cرضا'],
+  ['rahman', 'Ra\u00adhman'],
   ['yusuf', '\u2068Yusuf\u2069'],
 ]) {
   test(`"${typedText}" and "${storedText}" have the same search text`, () => {

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-const SEED = 20270108;
+export const SEED = 20270108;
 const RUN_COUNT = 500;
 
 /** Checks `predicate` against values of `arbitraries`. The seed is fixed, so a failure repeats. */

@@ -20,7 +20,7 @@ async function listLeadGuestNames(client, search) {
 
 await createBookingForGuests('Elif Şahin');
 await createBookingForGuests('أحمد علي');
-await createBookingForGuests('Sean O’Brien', 'Wei Wu');
+await createBookingForGuests('Sean O’Brien', 'Wei Wu', '王小明');
 await createBookingForGuests('100% Tours');
 await createBookingForGuests('Group_A\\B');
 // The next reference is BK-270108-0412.
@@ -33,6 +33,7 @@ for (const [search, expectedName] of [
   ['احمد', 'أحمد علي'],
   ["o'brien", 'Sean O’Brien'],
   ['wu', 'Sean O’Brien'],
+  ['小明', 'Sean O’Brien'],
   ['irega', 'Yusuf Rahman'],
   [' bk-270108-0412 ', 'Yusuf Rahman'],
   ['0412', 'Yusuf Rahman'],
