@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createChangeFixture } from '@wakala/dev/testing/changeFixtures';
 import { pressButton, selectOption, typeText } from '../../testing/interactions';
+import { launchApp } from '../../testing/launchApp';
 import {
   continueToReview,
   openChangeBooking,
@@ -26,9 +27,11 @@ async function openWithHeldNightsClosed() {
   await openChangeBooking(fixture);
 }
 
-test('an extra night debits the difference and opens Booking detail', async () => {
+test('an extra night debits the difference and returns to Booking detail', async () => {
   const fixture = await createChangeFixture(testServer);
-  await openChangeBooking(fixture);
+  await launchApp({ user: fixture.user, url: `wakala://bookings/${fixture.booking.id}` });
+  await pressButton('More actions');
+  await pressButton('Change booking');
   await addOneNight();
   await continueToReview();
 
