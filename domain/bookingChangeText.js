@@ -50,7 +50,7 @@ function listAddOnChanges(booking, quote) {
     ...booking.addOns.map((line) => [line.addOnId, line.nameSnapshot]),
     ...quote.addOns.map((line) => [line.addOnId, line.name]),
   ]);
-  const formatQuantity = (quantity) => (quantity ? `× ${quantity}` : 'None');
+  const formatQuantity = (quantity) => (quantity ? String(quantity) : 'None');
   return [...namesById].map(([addOnId, name]) => ({
     label: name,
     oldValue: formatQuantity(oldQuantities[addOnId]),

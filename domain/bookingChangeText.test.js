@@ -85,8 +85,5 @@ test('added and removed add-ons are listed, and unselected ones are not', () => 
     { addOnId: '3', name: 'Transfer', quantity: 0 },
   ];
 
-  assert.deepEqual(listChangeTexts({}, { addOns }), [
-    'Extra bed: × 2 → None',
-    'Breakfast: None → × 1',
-  ]);
+  assert.deepEqual(listChangeTexts({}, { addOns }), ['Extra bed: 2 → None', 'Breakfast: None → 1']);
 });

@@ -78,6 +78,7 @@ test('a late decrease, a conflict and no response', async ({ app, testServer, ca
   await captureScreen('change-unanswered');
   await app.stallRequests(`/bookings/${fixture.booking.id}`);
   await app.pressButton('Retry');
+  await app.pressButton('Back');
   await captureScreen('change-submitting');
 });
 

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { setUpTestServer } from '@wakala/dev/testing/setUpTestServer';
+import sql from 'sql-template-tag';
 import { createContext, runInTransaction } from '../context.js';
 import { lockRow } from '../database/statements.js';
 import { completePastStays, expirePendingBookings } from './bookingLifecycle.js';
@@ -26,6 +27,15 @@ async function reloadBooking({ id }) {
 
 async function listEventTypes(booking) {
   return (await reloadBooking(booking)).history.map(({ type }) => type);
+}
+
+function insertBookingCopies({ id }, copyCount) {
+  return testServer.db.queryRows(sql`
+    INSERT INTO bookings OVERRIDING USER VALUE
+    SELECT booking_copy.*
+    FROM bookings, generate_series(1, ${copyCount}::integer) AS copy_number,
+      jsonb_populate_record(bookings, jsonb_build_object('reference', copy_number)) AS booking_copy
+    WHERE bookings.id = ${id}`);
 }
 
 test('a booking stays confirmed through its check-out date', async () => {
@@ -120,4 +130,12 @@ test('a booking that is locked during one run is completed by the next', async (
   await runJobsAt(AFTER_CHECK_OUT);
 
   assert.equal((await reloadBooking(booking)).status, 'completed');
+});
+
+test('one run completes more bookings than fit in one batch', async () => {
+  await insertBookingCopies(await createConfirmedBooking(await createBookingFixture()), 1500);
+
+  await runJobsAt(AFTER_CHECK_OUT);
+
+  assert.deepEqual((await staffClient.get('/bookings', { status: 'confirmed' })).body.items, []);
 });

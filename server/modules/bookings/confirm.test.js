@@ -44,6 +44,15 @@ test('an insufficient balance creates no booking', async () => {
   assert.deepEqual((await client.get('/bookings')).body.items, []);
 });
 
+test('of 2 concurrent confirms against 2,000.00, one returns 402', async () => {
+  const fixture = await createBookingFixture({ walletBalance: '2000.00' });
+
+  const responses = await sendConcurrentConfirms(fixture, 2);
+
+  assert.deepEqual(responses.map(({ status }) => status).sort(), [201, 402]);
+  assert.equal(await getWalletBalance(fixture.agency.id), '380.00');
+});
+
 test('50 concurrent confirms against 5,000.00 create 3 bookings', async () => {
   const fixture = await createBookingFixture({ walletBalance: '5000.00' });
 
@@ -65,6 +74,15 @@ test('concurrent confirms with one idempotency key create one booking', async ()
   );
   assert.equal(new Set(responses.map(({ body }) => body.id)).size, 1);
   assert.equal(await getWalletBalance(fixture.agency.id), '3380.00');
+});
+
+test('a retry returns the original booking although its debit emptied the wallet', async () => {
+  const { client, confirmInput } = await createBookingFixture({ walletBalance: '1620.00' });
+  const original = await client.post('/bookings/confirm', confirmInput, SAME_KEY);
+
+  const { status, body } = await client.post('/bookings/confirm', confirmInput, SAME_KEY);
+
+  assert.deepEqual([status, body], [201, original.body]);
 });
 
 test('an idempotency key reused with another request returns the original booking', async () => {
