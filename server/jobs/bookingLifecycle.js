@@ -4,22 +4,25 @@ import { BATCH_SIZE, runBatches } from './batches.js';
 // Each batch is one statement that skips locked rows, so any number of processes can run these
 // jobs at once. Neither job moves money, so neither locks an agency.
 
-function buildStatusUpdate({ condition, newStatus, now }) {
+/** Without the ORDER BY, PostgreSQL expects many matches and scans the table instead of the index. */
+function buildStatusUpdate({ now, businessDate }, { status, dateColumn, newStatus }) {
   return sql`
     UPDATE bookings SET status = ${newStatus}, version = version + 1, updated_at = ${now}
     WHERE id = ANY (ARRAY(
-      SELECT id FROM bookings WHERE ${condition} LIMIT ${BATCH_SIZE} FOR NO KEY UPDATE SKIP LOCKED
+      SELECT id FROM bookings WHERE status = ${status} AND ${dateColumn} < ${businessDate}
+      ORDER BY ${dateColumn} LIMIT ${BATCH_SIZE} FOR NO KEY UPDATE SKIP LOCKED
     ))
     RETURNING id, agency_id, reference`;
 }
 
 /** Completes the confirmed bookings whose check-out date has passed. */
-export function completePastStays({ db, now, businessDate }) {
-  const condition = sql`status = 'confirmed' AND check_out < ${businessDate}`;
+export function completePastStays(context) {
+  const { db, now } = context;
+  const transition = { status: 'confirmed', dateColumn: sql`check_out`, newStatus: 'completed' };
   return runBatches(
     db,
     sql`
-      WITH completed AS (${buildStatusUpdate({ condition, newStatus: 'completed', now })})
+      WITH completed AS (${buildStatusUpdate(context, transition)})
       INSERT INTO activity_events (agency_id, type, ref_id, summary, at)
       SELECT agency_id, 'booking.completed', id, 'Stay completed for ' || reference, ${now}
       FROM completed
@@ -28,12 +31,13 @@ export function completePastStays({ db, now, businessDate }) {
 }
 
 /** Cancels the pending bookings whose check-in date has passed. */
-export function expirePendingBookings({ db, now, businessDate }) {
-  const condition = sql`status = 'pending' AND check_in < ${businessDate}`;
+export function expirePendingBookings(context) {
+  const { db, now } = context;
+  const transition = { status: 'pending', dateColumn: sql`check_in`, newStatus: 'cancelled' };
   return runBatches(
     db,
     sql`
-      WITH expired AS (${buildStatusUpdate({ condition, newStatus: 'cancelled', now })}),
+      WITH expired AS (${buildStatusUpdate(context, transition)}),
       cancellation AS (
         INSERT INTO cancellations
           (booking_id, reason, is_debited, penalty, refund_estimate, refund_amount, at)

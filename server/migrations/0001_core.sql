@@ -131,7 +131,8 @@ CREATE INDEX pricing_rules_agency_index ON pricing_rules (agency_id, hotel_id);
 
 CREATE TABLE bookings (
   id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
-  reference text NOT NULL UNIQUE,
+  -- The C collation lets the unique index serve prefix searches.
+  reference text COLLATE "C" NOT NULL UNIQUE,
   agency_id bigint NOT NULL REFERENCES agencies,
   hotel_id bigint NOT NULL,
   hotel_name text NOT NULL,
@@ -157,7 +158,7 @@ CREATE TABLE bookings (
   version integer NOT NULL DEFAULT 1,
   created_by bigint NOT NULL REFERENCES users,
   -- The business date of created_at.
-  created_on date NOT NULL,
+  created_on date NOT NULL CHECK (created_on <= check_in),
   created_at timestamptz NOT NULL,
   updated_at timestamptz NOT NULL,
   FOREIGN KEY (hotel_id, room_type_id) REFERENCES room_types (hotel_id, id),
@@ -169,12 +170,14 @@ CREATE TABLE bookings (
     END
   )
 );
-CREATE INDEX bookings_created_index ON bookings (created_on, id)
-  INCLUDE (agency_id, status, charged_amount);
-CREATE INDEX bookings_agency_index ON bookings (agency_id, created_on, id)
-  INCLUDE (status, charged_amount);
+CREATE INDEX bookings_created_index ON bookings (created_on, id, status)
+  INCLUDE (agency_id, charged_amount);
+CREATE INDEX bookings_agency_index ON bookings (agency_id, created_on, id, status)
+  INCLUDE (charged_amount);
 CREATE INDEX bookings_status_index ON bookings (status, created_on, id);
-CREATE INDEX bookings_check_in_index ON bookings (check_in, agency_id);
+CREATE INDEX bookings_check_in_index ON bookings (check_in, status, agency_id, created_on);
+CREATE INDEX bookings_pending_index ON bookings (check_in) WHERE status = 'pending';
+CREATE INDEX bookings_confirmed_index ON bookings (check_out) WHERE status = 'confirmed';
 CREATE INDEX bookings_search_index ON bookings USING gin (search_text gin_trgm_ops);
 
 CREATE TABLE guests (
