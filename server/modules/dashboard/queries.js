@@ -50,11 +50,15 @@ export function findBookingTotals(db, { agencyId, period, previousPeriod }) {
   return db.queryRow(statement, { isPrepared: false });
 }
 
-export function findSetupProgress(db) {
+/** `hasFinanceUser` also counts an invite that is still valid at `now`. */
+export function findSetupProgress(db, now) {
   return db.queryRow(sql`
     SELECT
       EXISTS (SELECT FROM bookings) AS has_booking,
       EXISTS (SELECT FROM hotels) AS has_hotel,
       EXISTS (SELECT FROM agencies) AS has_agency,
-      EXISTS (SELECT FROM users WHERE role = 'finance' AND status = 'active') AS has_finance_user`);
+      EXISTS (SELECT FROM users WHERE role = 'finance' AND status = 'active')
+        OR EXISTS (
+          SELECT FROM invites WHERE role = 'finance' AND status = 'pending' AND expires_at > ${now}
+        ) AS has_finance_user`);
 }
