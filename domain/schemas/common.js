@@ -50,7 +50,7 @@ export function createNameSchema(requiredMessage) {
 export function createAmountSchema({ min = ZERO_AMOUNT, max }) {
   return z
     .string('Enter an amount')
-    .max(MAX_AMOUNT_TEXT_LENGTH, `Enter at most ${formatAmount(max)}`)
+    .max(MAX_AMOUNT_TEXT_LENGTH, { error: `Enter at most ${formatAmount(max)}`, abort: true })
     .transform((text, context) => {
       const { amount, error } = parseTypedAmount(text);
       if (error) context.issues.push({ code: 'custom', message: error, input: text });
