@@ -59,6 +59,17 @@ test('Agencies and New agency', async ({ app, testServer, captureScreen }) => {
   await app.waitForText('No transactions yet');
   await captureScreen('agencies-detail-new');
 
+  await app.pressOption('Pricing rules');
+  await app.pressButton(/^Delete All hotels/);
+  await app.pressButton('Delete rule');
+  await app.waitForText('No pricing rules');
+  await app.findText('Rule deleted').waitFor({ state: 'hidden' });
+  await captureScreen('agencies-rules-empty');
+
+  await app.pressOption('Users');
+  await app.waitForText(/^No users/);
+  await captureScreen('agencies-users-empty');
+
   await testServer.createAgency({ name: LONG_AGENCY_NAME, walletBalance: '98765432.10' });
   await testServer.createAgency({
     name: 'Bosphorus Tours',
@@ -66,7 +77,6 @@ test('Agencies and New agency', async ({ app, testServer, captureScreen }) => {
     status: 'suspended',
   });
   await testServer.createAgency({ walletBalance: '3380.00' });
-  await app.findText('Agency added').waitFor({ state: 'hidden' });
   await app.pressButton('Back');
   await app.waitForText('Bosphorus Tours');
   await captureScreen('agencies-list');
@@ -121,6 +131,7 @@ test('editing and pricing rules, as a staff admin', async ({ app, testServer, ca
     { value: '8.00', validFrom: '2026-06-01', validTo: '2026-08-31' },
     { hotelId: resort.id, type: 'fixedPerNight', value: '35.00', validFrom: '2026-11-01' },
     { hotelId: hotel.id, value: '18.00', validFrom: '2027-02-08', validTo: '2027-03-09' },
+    { hotelId: resort.id, value: '12.00', validFrom: '2026-01-01' },
   ]) {
     await testServer.createPricingRule({ agencyId: agency.id, ...rule });
   }
@@ -219,6 +230,10 @@ test('My Agency, as an agency admin', async ({ app, testServer, captureScreen })
   await app.openTab('My Agency');
   await app.waitForText('Bank transfer 88213');
   await captureScreen('agencies-mine-admin');
+
+  await app.pressOption('Users');
+  await app.waitForText('Invite a user');
+  await captureScreen('agencies-mine-users');
 });
 
 test('My Agency, as an agent', async ({ app, testServer, captureScreen }) => {

@@ -3,24 +3,28 @@ import Button from '../../components/Button';
 import Row from '../../components/Row';
 import { spacing } from '../../constants/theme';
 import usePermission from '../../hooks/usePermission';
+import AgencyStatusSheet from './AgencyStatusSheet';
+import EditAgencySheet from './EditAgencySheet';
+import AdjustmentSheet from './wallet/AdjustmentSheet';
+import TopUpSheet from './wallet/TopUpSheet';
 
 const STATUS_BUTTONS = {
   active: { variant: 'dangerOutline', icon: 'pause-circle-outline', label: 'Suspend' },
   suspended: { icon: 'play-circle-outline', label: 'Reactivate' },
 };
 
-/** The buttons that the user's role has on Agency detail. Each calls `onOpenSheet(sheetName)`. */
-export default function AgencyActions({ agency, onOpenSheet }) {
+/** The buttons that the user's role has on Agency detail. `openSheet` comes from useSheet. */
+export default function AgencyActions({ agency, openSheet }) {
   const canPost = usePermission('postWalletTransactions');
   const canEdit = usePermission('editAgencies');
 
-  function renderButton(sheetName, props) {
+  function renderButton(Sheet, props) {
     return (
       <Button
         isCompact
         isOnlineOnly
         style={styles.button}
-        onPress={() => onOpenSheet(sheetName)}
+        onPress={() => openSheet(Sheet, { agency })}
         {...props}
       />
     );
@@ -30,8 +34,8 @@ export default function AgencyActions({ agency, onOpenSheet }) {
     <>
       {canPost && (
         <Row gap="md">
-          {renderButton('topUp', { icon: 'plus', label: 'Top up' })}
-          {renderButton('adjustment', {
+          {renderButton(TopUpSheet, { icon: 'plus', label: 'Top up' })}
+          {renderButton(AdjustmentSheet, {
             variant: 'secondary',
             icon: 'plus-minus-variant',
             label: 'Adjust',
@@ -40,8 +44,12 @@ export default function AgencyActions({ agency, onOpenSheet }) {
       )}
       {canEdit && (
         <Row gap="md">
-          {renderButton('edit', { variant: 'secondary', icon: 'pencil-outline', label: 'Edit' })}
-          {renderButton('status', STATUS_BUTTONS[agency.status])}
+          {renderButton(EditAgencySheet, {
+            variant: 'secondary',
+            icon: 'pencil-outline',
+            label: 'Edit',
+          })}
+          {renderButton(AgencyStatusSheet, STATUS_BUTTONS[agency.status])}
         </Row>
       )}
     </>

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import Header from '../../components/Header';
 import Icon from '../../components/Icon';
 import ListCard from '../../components/ListCard';
@@ -6,28 +5,17 @@ import ListRow from '../../components/ListRow';
 import Notice from '../../components/Notice';
 import Screen from '../../components/Screen';
 import QueryView from '../../components/states/QueryView';
+import useSheet from '../../hooks/useSheet';
 import { useGetAgencyQuery } from '../../services/api/agenciesApi';
 import { describeFailure } from '../../utils/failures';
 import AgencyActions from './AgencyActions';
 import AgencySegments from './AgencySegments';
-import AgencyStatusSheet from './AgencyStatusSheet';
-import EditAgencySheet from './EditAgencySheet';
-import AdjustmentSheet from './wallet/AdjustmentSheet';
-import TopUpSheet from './wallet/TopUpSheet';
 import WalletCard from './wallet/WalletCard';
-
-const SHEETS = {
-  topUp: TopUpSheet,
-  adjustment: AdjustmentSheet,
-  edit: EditAgencySheet,
-  status: AgencyStatusSheet,
-};
 
 export default function AgencyDetailScreen({ navigation, route }) {
   const { agencyId } = route.params;
   const query = useGetAgencyQuery(agencyId);
-  const [sheetName, setSheetName] = useState(null);
-  const Sheet = SHEETS[sheetName];
+  const { sheet, openSheet } = useSheet();
 
   function openBookings() {
     navigation.navigate(
@@ -39,32 +27,29 @@ export default function AgencyDetailScreen({ navigation, route }) {
 
   function renderAgency(agency) {
     return (
-      <>
-        <AgencySegments agencyId={agencyId} onRefresh={query.refetch}>
-          <WalletCard agency={agency}>
-            <AgencyActions agency={agency} onOpenSheet={setSheetName} />
-          </WalletCard>
-          {agency.status === 'suspended' && (
-            <Notice tone="danger" {...describeFailure({ code: 'AGENCY_SUSPENDED' })} />
-          )}
-          {!agency.hasDefaultPricingRule && (
-            <Notice
-              tone="warning"
-              title="Some stays will sell at the net rate"
-              message="No open-ended rule for all hotels is in force."
-            />
-          )}
-          <ListCard>
-            <ListRow
-              isCompact
-              leading={<Icon name="calendar-check-outline" color="brand" />}
-              title="View bookings"
-              onPress={openBookings}
-            />
-          </ListCard>
-        </AgencySegments>
-        {Sheet && <Sheet agency={agency} onClose={() => setSheetName(null)} />}
-      </>
+      <AgencySegments agencyId={agencyId} onRefresh={query.refetch}>
+        <WalletCard agency={agency}>
+          <AgencyActions agency={agency} openSheet={openSheet} />
+        </WalletCard>
+        {agency.status === 'suspended' && (
+          <Notice tone="danger" {...describeFailure({ code: 'AGENCY_SUSPENDED' })} />
+        )}
+        {!agency.hasDefaultPricingRule && (
+          <Notice
+            tone="warning"
+            title="Some stays will sell at the net rate"
+            message="No open-ended rule for all hotels is in force."
+          />
+        )}
+        <ListCard>
+          <ListRow
+            isCompact
+            leading={<Icon name="calendar-check-outline" color="brand" />}
+            title="View bookings"
+            onPress={openBookings}
+          />
+        </ListCard>
+      </AgencySegments>
     );
   }
 
@@ -78,6 +63,7 @@ export default function AgencyDetailScreen({ navigation, route }) {
       <QueryView query={query} subject="this agency">
         {renderAgency}
       </QueryView>
+      {sheet}
     </Screen>
   );
 }

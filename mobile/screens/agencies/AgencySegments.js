@@ -2,12 +2,14 @@ import { hasPermission } from '@wakala/domain/permissions';
 import { useState } from 'react';
 import SegmentedControl from '../../components/SegmentedControl';
 import useCurrentUser from '../../hooks/useCurrentUser';
+import UserList from '../users/UserList';
 import PricingRuleList from './pricingRules/PricingRuleList';
 import TransactionList from './wallet/TransactionList';
 
 const SEGMENTS = [
   { value: 'wallet', label: 'Wallet', permission: 'viewWalletTransactions', List: TransactionList },
   { value: 'pricing', label: 'Pricing rules', permission: 'viewNetRates', List: PricingRuleList },
+  { value: 'users', label: 'Users', permission: 'viewUsers', List: UserList },
 ];
 
 /** The lists of an agency that the user may view. `children` scroll above the segmented control. */

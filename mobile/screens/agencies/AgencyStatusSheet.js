@@ -1,5 +1,4 @@
 import { isolateText } from '@wakala/domain/text';
-import { useState } from 'react';
 import ConfirmationSheet from '../../components/sheets/ConfirmationSheet';
 import useSubmission from '../../hooks/useSubmission';
 import useToast from '../../hooks/useToast';
@@ -10,6 +9,7 @@ const TRANSITIONS_BY_STATUS = {
     newStatus: 'suspended',
     verb: 'Suspend',
     variant: 'danger',
+    successTitle: 'Agency suspended',
     effect:
       'will not be able to book or invite, nor will staff on its behalf. Its bookings stay, and it can still cancel them and receive money.',
   },
@@ -17,22 +17,21 @@ const TRANSITIONS_BY_STATUS = {
     newStatus: 'active',
     verb: 'Reactivate',
     variant: 'primary',
+    successTitle: 'Agency reactivated',
     effect: 'will be able to book and invite again.',
   },
 };
-const SUCCESS_TITLES = { suspended: 'Agency suspended', active: 'Agency reactivated' };
 
 /** Suspends an active agency, or reactivates a suspended one. */
 export default function AgencyStatusSheet({ agency, onClose }) {
-  // Fixed at mount. After a lost response `agency` has the new status, and a retry must not revert it.
-  const [{ newStatus, verb, variant, effect }] = useState(TRANSITIONS_BY_STATUS[agency.status]);
+  const { newStatus, verb, variant, effect, successTitle } = TRANSITIONS_BY_STATUS[agency.status];
   const toast = useToast();
   const [updateAgency] = useUpdateAgencyMutation();
   const submission = useSubmission({
     sendRequest: () => updateAgency({ agencyId: agency.id, status: newStatus }).unwrap(),
     onSuccess() {
       onClose();
-      toast.showSuccess(SUCCESS_TITLES[newStatus]);
+      toast.showSuccess(successTitle);
     },
   });
 

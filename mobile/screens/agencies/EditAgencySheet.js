@@ -1,3 +1,4 @@
+import { formatAmount } from '@wakala/domain/money';
 import { agencyDetailsSchema } from '@wakala/domain/schemas/agencies';
 import FormSheet from '../../components/forms/FormSheet';
 import useSchemaForm from '../../hooks/useSchemaForm';
@@ -10,14 +11,16 @@ import AgencyDetailsFields from './AgencyDetailsFields';
 export default function EditAgencySheet({ agency, onClose }) {
   const { id: agencyId, name, contactEmail, creditLimit } = agency;
   const toast = useToast();
-  const form = useSchemaForm(agencyDetailsSchema, { name, contactEmail, creditLimit });
+  const form = useSchemaForm(agencyDetailsSchema, {
+    name,
+    contactEmail,
+    creditLimit: formatAmount(creditLimit),
+  });
   const [updateAgency] = useUpdateAgencyMutation();
   const submission = useSubmission({
     form,
-    sendRequest(values) {
-      const changedFields = pickChangedFields(values, form.formState.defaultValues);
-      return updateAgency({ agencyId, ...changedFields }).unwrap();
-    },
+    sendRequest: (values) =>
+      updateAgency({ agencyId, ...pickChangedFields(values, agency) }).unwrap(),
     onSuccess() {
       onClose();
       toast.showSuccess('Agency saved');

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { openTab, pressButton } from '../../testing/interactions';
+import { openTab, pressButton, pressOption } from '../../testing/interactions';
 import { launchApp } from '../../testing/launchApp';
 import { openConfirmWithAddOns } from '../../testing/openConfirm';
 
@@ -34,6 +34,22 @@ test('a debit opens its booking', async () => {
   await pressButton(/Booking debit/);
 
   expect(await screen.findByRole('heading', { name: booking.reference })).toBeOnTheScreen();
+});
+
+test('an agency admin has the Wallet and Users segments, but not Pricing rules', async () => {
+  await openMyAgency(await createAgency(), 'agencyAdmin');
+
+  expect(await screen.findByLabelText('Section')).toHaveTextContent('WalletUsers');
+});
+
+test('the Users segment lists the agency’s users', async () => {
+  const agency = await createAgency();
+  await createUser({ agencyId: agency.id, displayName: 'Khalid Nasser' });
+  await openMyAgency(agency, 'agencyAdmin');
+
+  await pressOption('Users');
+
+  expect(await screen.findByText(/Khalid Nasser/)).toBeOnTheScreen();
 });
 
 test('an agent sees the balance without the transactions', async () => {

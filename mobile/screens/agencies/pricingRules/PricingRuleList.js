@@ -1,10 +1,10 @@
-import { useState } from 'react';
 import Button from '../../../components/Button';
 import PagedList from '../../../components/PagedList';
 import Row from '../../../components/Row';
 import StateMessage from '../../../components/states/StateMessage';
 import Text from '../../../components/Text';
 import usePermission from '../../../hooks/usePermission';
+import useSheet from '../../../hooks/useSheet';
 import { useListPricingRulesInfiniteQuery } from '../../../services/api/pricingRulesApi';
 import AddRuleSheet from './AddRuleSheet';
 import DeleteRuleSheet from './DeleteRuleSheet';
@@ -15,11 +15,7 @@ import PricingRuleCard from './PricingRuleCard';
 export default function PricingRuleList({ agencyId, header, ...listProps }) {
   const canEdit = usePermission('editAgencies');
   const query = useListPricingRulesInfiniteQuery({ agencyId });
-  const [sheet, setSheet] = useState(null);
-
-  function closeSheet() {
-    setSheet(null);
-  }
+  const { sheet, openSheet } = useSheet();
 
   const listHeader = (
     <>
@@ -34,7 +30,7 @@ export default function PricingRuleList({ agencyId, header, ...listProps }) {
             icon="plus-circle-outline"
             label="Add rule"
             isOnlineOnly
-            onPress={() => setSheet({ name: 'add' })}
+            onPress={() => openSheet(AddRuleSheet, { agencyId })}
           />
         )}
       </Row>
@@ -58,15 +54,13 @@ export default function PricingRuleList({ agencyId, header, ...listProps }) {
           <PricingRuleCard
             rule={rule}
             agencyRules={rules}
-            onEdit={() => setSheet({ name: 'edit', rule })}
-            onDelete={() => setSheet({ name: 'delete', rule })}
+            onEdit={() => openSheet(EditRuleSheet, { rule })}
+            onDelete={() => openSheet(DeleteRuleSheet, { rule })}
           />
         )}
         {...listProps}
       />
-      {sheet?.name === 'add' && <AddRuleSheet agencyId={agencyId} onClose={closeSheet} />}
-      {sheet?.name === 'edit' && <EditRuleSheet rule={sheet.rule} onClose={closeSheet} />}
-      {sheet?.name === 'delete' && <DeleteRuleSheet rule={sheet.rule} onClose={closeSheet} />}
+      {sheet}
     </>
   );
 }
