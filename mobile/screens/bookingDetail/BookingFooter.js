@@ -11,7 +11,7 @@ import RefundSheet from '../refunds/RefundSheet';
 import ExportBookingButton from '../reports/ExportBookingButton';
 import useAllowedActions from './useAllowedActions';
 
-/** At most two actions are allowed at once, as Confirm moves Export PDF to MoreActionsSheet. */
+/** At most two actions, with the primary one last. Confirm moves Export PDF to MoreActionsSheet. */
 export default function BookingFooter({ booking }) {
   const navigation = useNavigation();
   const dispatch = useDispatch();
@@ -27,7 +27,7 @@ export default function BookingFooter({ booking }) {
   return (
     <>
       <Footer>
-        <Row gap="md" align="stretch">
+        <Row gap="md" align="stretch" style={isRefundDue && styles.reversed}>
           {canCancel && (
             <Button
               variant="dangerOutline"
@@ -73,4 +73,8 @@ export default function BookingFooter({ booking }) {
   );
 }
 
-const styles = StyleSheet.create({ button: { flex: 1 }, wideButton: { flex: 2 } });
+const styles = StyleSheet.create({
+  reversed: { flexDirection: 'row-reverse' },
+  button: { flex: 1 },
+  wideButton: { flex: 2 },
+});

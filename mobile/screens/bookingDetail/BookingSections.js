@@ -7,8 +7,8 @@ import TotalRow from '../../components/TotalRow';
 import { convertBookingToQuote } from '../../utils/bookingConversions';
 import GuestListCard from './GuestListCard';
 import HistoryCard from './HistoryCard';
-import PaymentsCard from './PaymentsCard';
 import StayCard from './StayCard';
+import WalletCard from './WalletCard';
 
 export default function BookingSections({ booking }) {
   return (
@@ -30,12 +30,12 @@ export default function BookingSections({ booking }) {
       </Card>
       <GuestListCard guests={booking.guests} />
       {booking.walletTransactions.length > 0 && (
-        <PaymentsCard
+        <WalletCard
           transactions={booking.walletTransactions}
           chargedAmount={booking.chargedAmount}
         />
       )}
-      <HistoryCard history={booking.history} />
+      <HistoryCard history={booking.history} reference={booking.reference} />
     </>
   );
 }

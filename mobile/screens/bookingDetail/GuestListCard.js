@@ -8,8 +8,8 @@ import CardTitle from '../../components/CardTitle';
 import Column from '../../components/Column';
 import Text from '../../components/Text';
 
-const MAX_UNCOLLAPSED_COUNT = 5;
-const COLLAPSED_COUNT = 3;
+const COLLAPSE_THRESHOLD = 5;
+const COLLAPSED_GUEST_COUNT = 3;
 
 /** Formats as "2 adults, 1 child". */
 function formatGuestCounts(guests) {
@@ -25,8 +25,8 @@ export default function GuestListCard({ guests }) {
   const [isExpanded, setIsExpanded] = useState(false);
   const leadGuest = findLeadGuest(guests);
   const orderedGuests = [leadGuest, ...guests.filter((guest) => guest !== leadGuest)];
-  const canCollapse = guests.length > MAX_UNCOLLAPSED_COUNT;
-  const visibleCount = canCollapse && !isExpanded ? COLLAPSED_COUNT : guests.length;
+  const canCollapse = guests.length > COLLAPSE_THRESHOLD;
+  const visibleCount = canCollapse && !isExpanded ? COLLAPSED_GUEST_COUNT : guests.length;
   return (
     <Card gap="sm">
       <CardTitle icon="account-multiple-outline" title="Guests">

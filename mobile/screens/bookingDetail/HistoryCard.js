@@ -3,13 +3,18 @@ import Card from '../../components/Card';
 import CardTitle from '../../components/CardTitle';
 import HistoryEntry from './HistoryEntry';
 
-export default function HistoryCard({ history }) {
+export default function HistoryCard({ history, reference }) {
   return (
     <Card>
       <CardTitle icon="history" title="History" />
       <View>
         {history.map((entry, index) => (
-          <HistoryEntry key={entry.id} entry={entry} isLast={index === history.length - 1} />
+          <HistoryEntry
+            key={entry.id}
+            entry={entry}
+            reference={reference}
+            isLast={index === history.length - 1}
+          />
         ))}
       </View>
     </Card>

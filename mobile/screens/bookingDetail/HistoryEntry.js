@@ -1,5 +1,6 @@
 import { isolateText } from '@wakala/domain/text';
 import { StyleSheet, View } from 'react-native';
+import ChangedValue from '../../components/ChangedValue';
 import Column from '../../components/Column';
 import IconCircle from '../../components/IconCircle';
 import Row from '../../components/Row';
@@ -18,25 +19,14 @@ const APPEARANCES_BY_TYPE = {
 };
 const DEFAULT_APPEARANCE = { tone: 'neutral', icon: 'pencil-outline' };
 
-function ChangeList({ changes }) {
-  return (
-    <Column gap="sm" style={styles.changes}>
-      {changes.map(({ label, oldValue, newValue }, index) => (
-        <Column key={index}>
-          <Text variant="caption" color="textMuted">
-            {label}
-          </Text>
-          <Text color="textMuted">
-            {isolateText(oldValue)} → <Text variant="label">{isolateText(newValue)}</Text>
-          </Text>
-        </Column>
-      ))}
-    </Column>
-  );
+/** Summaries name their booking for the activity feed, which its own history need not repeat. */
+function omitReference(summary, reference) {
+  const text = summary.replace(new RegExp(`(of |for )?${reference} ?`), '').trim();
+  return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
 /** One event of the timeline. A line joins its icon to the next event's. */
-export default function HistoryEntry({ entry, isLast }) {
+export default function HistoryEntry({ entry, reference, isLast }) {
   const { type, summary, changes, byUserName, at } = entry;
   return (
     <Row accessible gap="md" align="stretch">
@@ -45,11 +35,17 @@ export default function HistoryEntry({ entry, isLast }) {
         {!isLast && <View style={styles.connector} />}
       </Column>
       <Column shouldGrow style={!isLast && styles.spacedContent}>
-        <Text variant="label">{summary}</Text>
+        <Text variant="label">{omitReference(summary, reference)}</Text>
         <Text variant="caption" color="textMuted">
           {byUserName ? isolateText(byUserName) : 'Automatic'} · {formatTimestamp(at)}
         </Text>
-        {changes.length > 0 && <ChangeList changes={changes} />}
+        {changes.length > 0 && (
+          <Column gap="sm" style={styles.changes}>
+            {changes.map((change, index) => (
+              <ChangedValue key={index} {...change} />
+            ))}
+          </Column>
+        )}
       </Column>
     </Row>
   );

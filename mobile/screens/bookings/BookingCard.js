@@ -5,7 +5,7 @@ import BookingStatusBadge from '../../components/booking/BookingStatusBadge';
 import BookingSummaryCard from '../../components/booking/BookingSummaryCard';
 import useCurrentUser from '../../hooks/useCurrentUser';
 
-/** Returns `{ text, color }` when the wallet did not simply pay the total, and otherwise null. */
+/** Returns `{ text, color }` for a pending or cancelled booking, and otherwise null. */
 function describePayment({ status, refundAmount, chargedAmount }) {
   if (status === 'pending') return { text: 'Room and price are not held', color: 'warning' };
   if (status !== 'cancelled') return null;
@@ -17,6 +17,10 @@ function describePayment({ status, refundAmount, chargedAmount }) {
     text: isPositiveAmount(chargedAmount) ? 'No refund' : 'Never charged',
     color: 'textMuted',
   };
+}
+
+function preventLineBreaks(text) {
+  return text.replaceAll(' ', '\u00a0');
 }
 
 export default function BookingCard({ booking, onPress }) {
@@ -31,7 +35,7 @@ export default function BookingCard({ booking, onPress }) {
     <BookingSummaryCard
       booking={booking}
       badge={<BookingStatusBadge status={booking.status} />}
-      detail={stayDetails.join(' · ')}
+      detail={stayDetails.map(preventLineBreaks).join(' · ')}
       note={paymentNote}
       amount={booking.grandTotal}
       amountColor={paymentNote ? 'textMuted' : 'brand'}

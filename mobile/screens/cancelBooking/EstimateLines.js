@@ -22,7 +22,7 @@ export default function EstimateLines({ estimate, children }) {
         <Notice
           tone="info"
           title="Estimate unavailable"
-          message="Our staff set the refund. It is then credited to the agency wallet."
+          message="The refund is credited to the agency wallet once its amount is set."
         />
       </>
     );

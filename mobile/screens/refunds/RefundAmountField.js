@@ -28,14 +28,13 @@ export default function RefundAmountField({ form, limits, label, nextField }) {
         trailing={
           <Button
             variant="text"
-            label="Full refund"
+            label="Refund all"
             onPress={enterFullRefund}
             style={styles.fullRefundButton}
           />
         }
       />
       <TotalRow
-        testID="credit-amount"
         label="To be credited"
         detail={preview ? `Penalty ${formatAmount(preview.penalty)}` : 'Enter the refund above'}
         amount={preview?.creditAmount ?? ZERO_AMOUNT}

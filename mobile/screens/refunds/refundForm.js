@@ -1,16 +1,13 @@
 import { findRefundErrors } from '@wakala/domain/cancellation';
 import { ZERO_AMOUNT, subtractAmounts } from '@wakala/domain/money';
 import { totalSchema } from '@wakala/domain/schemas/bookings';
+import { addFieldRules } from '../../utils/fieldRules';
 
 // `limits` is `{ grandTotal, currentRefundAmount }`, where currentRefundAmount is null until set.
 
 /** Extends a form schema that has `refundAmount` with the rules that depend on the booking. */
 export function addRefundRules(schema, limits) {
-  return schema.superRefine((values, context) => {
-    for (const [name, message] of Object.entries(findRefundErrors(values, limits))) {
-      context.addIssue({ code: 'custom', path: [name], message });
-    }
-  });
+  return addFieldRules(schema, (values) => findRefundErrors(values, limits));
 }
 
 /** Returns the `penalty` and `creditAmount` that a typed refund leads to, or null if it is invalid. */

@@ -7,7 +7,7 @@ import Divider from '../../components/Divider';
 import { formatTimestamp } from '../../utils/timestamps';
 
 /** A booking's debits and refunds. `chargedAmount` is the debits less the refunds. */
-export default function PaymentsCard({ transactions, chargedAmount }) {
+export default function WalletCard({ transactions, chargedAmount }) {
   return (
     <Card>
       <CardTitle icon="wallet-outline" title="Wallet" />
