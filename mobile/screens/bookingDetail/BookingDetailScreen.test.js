@@ -3,7 +3,7 @@ import { pressButton } from '../../testing/interactions';
 import { openBookingDetail } from '../../testing/openBookingScreens';
 
 const { createBookingFixture, createConfirmedBooking, createPendingBooking } = testServer;
-const { createUser, getWalletBalance, updateRecord } = testServer;
+const { createClient, createUser, getWalletBalance, updateRecord } = testServer;
 
 test('confirming a pending booking from its detail debits the wallet', async () => {
   const fixture = await createBookingFixture();
@@ -27,6 +27,22 @@ test('a pending booking whose rate has risen is confirmed once the new price is 
 
   await screen.findByText('Booking confirmed');
   expect(await getWalletBalance(fixture.agency.id)).toBe('3314.00');
+});
+
+test('the history shows who changed the booking, with the old and new values', async () => {
+  const fixture = await createBookingFixture();
+  const booking = await createConfirmedBooking(fixture);
+  const staffClient = await createClient(
+    await createUser({ role: 'reservations', displayName: 'Layla Hassan' }),
+  );
+  const change = { checkOut: '2027-01-24', expectedGrandTotal: '2160.00', version: 1 };
+  await staffClient.patch(`/bookings/${booking.id}`, { ...fixture.bookingInput, ...change });
+
+  await openBookingDetail(fixture.user, booking);
+
+  expect(screen.getByText('Changed · SAR 540.00 debited')).toBeOnTheScreen();
+  expect(screen.getByText(/Layla Hassan/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Total, from 1,620.00 to 2,160.00')).toBeOnTheScreen();
 });
 
 test('a list of 30 guests starts with 3 and expands to all', async () => {
@@ -63,7 +79,6 @@ test.each([
   const fixture = await createBookingFixture();
   const user = await createUser({ role, agencyId: fixture.agency.id });
   await openBookingDetail(user, await createConfirmedBooking(fixture));
-  await screen.findByText(/^Free cancellation/);
 
   await pressButton('More actions');
 

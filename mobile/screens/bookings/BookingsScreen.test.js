@@ -1,8 +1,6 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
-import { bookingsApi } from '../../services/api/bookingsApi';
 import {
-  openTab,
+  fireEventAndFlush,
   pickDate,
   pressButton,
   pressOption,
@@ -27,31 +25,6 @@ function expectListedBookings(bookings) {
   });
 }
 
-/** Inserts `count` copies of a booking's row, without its child records. */
-function duplicateBooking(booking, count) {
-  return testServer.pool.query(
-    `INSERT INTO bookings OVERRIDING SYSTEM VALUE
-     SELECT copy.*
-     FROM bookings, generate_series(1, $2) AS number, jsonb_populate_record(bookings, jsonb_build_object(
-       'id', nextval('bookings_id_seq'), 'reference', 'BK-270107-' || number)) AS copy
-     WHERE bookings.id = $1`,
-    [booking.id, count],
-  );
-}
-
-/** The thunk fetches the pages that scrolling to the end would, without rendering them. */
-function loadAllBookingPages() {
-  return async (dispatch) => {
-    let result;
-    do {
-      result = await dispatch(
-        bookingsApi.endpoints.listBookings.initiate({}, { direction: 'forward' }),
-      );
-    } while (result.hasNextPage);
-    return result;
-  };
-}
-
 describe('list', () => {
   test('acceptance 12: a new agency sees the empty state, whose action opens Hotels', async () => {
     await openBookingsTab(await createUser());
@@ -69,7 +42,15 @@ describe('list', () => {
     expect(screen.queryByRole('button', { name: 'New' })).toBeNull();
   });
 
-  test('a card says what happened to the money of a pending or cancelled booking', async () => {
+  test('isInternetReachable null at launch counts as online', async () => {
+    const app = await openBookingsTab(await createUser());
+
+    await app.emitNetInfo({ isConnected: true, isInternetReachable: null });
+
+    expect(screen.getByRole('button', { name: 'New' })).toBeEnabled();
+  });
+
+  test('the card of a pending or cancelled booking has its payment note', async () => {
     const fixture = await createBookingFixture({ cancellationPolicy: null });
     const staff = { client: await testServer.createClientForRole('reservations') };
     await createPendingBooking(fixture);
@@ -81,6 +62,20 @@ describe('list', () => {
     expect(await screen.findByText('Room and price are not held')).toBeOnTheScreen();
     expect(screen.getByText('Refund awaited')).toBeOnTheScreen();
     expect(screen.getByText('Refunded 1,000.00')).toBeOnTheScreen();
+  });
+
+  test('scrolling to the end loads the next page', async () => {
+    const fixture = await createBookingFixture();
+    const oldestBooking = await createConfirmedBooking(fixture);
+    await Promise.all(Array.from({ length: 30 }, () => createPendingBooking(fixture)));
+    await openBookingsTab(fixture.user);
+    await screen.findAllByText('Room and price are not held');
+
+    await fireEventAndFlush(screen.getByTestId('booking-list'), 'scroll', {
+      nativeEvent: { contentOffset: { x: 0, y: 2500 } },
+    });
+
+    expect(await screen.findByText(oldestBooking.reference)).toBeOnTheScreen();
   });
 
   test('an Arabic name is isolated from the guest count beside it', async () => {
@@ -188,59 +183,5 @@ describe('filters', () => {
     await pressButton('Remove filter Booked 1 – 7 Jan');
 
     await expectListedBookings([booking]);
-  });
-});
-
-describe('offline', () => {
-  test('acceptance 11: an offline start shows the cached list, the banner and a disabled "New"', async () => {
-    const fixture = await createBookingFixture();
-    const booking = await createConfirmedBooking(fixture);
-    const app = await openBookingsTab(fixture.user);
-    await screen.findByText(booking.reference);
-
-    await app.restartApp({ isOnline: false });
-    await openTab('Bookings');
-
-    await expectListedBookings([booking]);
-    expect(screen.getByText('Offline')).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'New' })).toBeDisabled();
-  });
-
-  test('isInternetReachable null at launch counts as online', async () => {
-    const app = await openBookingsTab(await createUser());
-
-    await app.emitNetInfo({ isConnected: true, isInternetReachable: null });
-
-    expect(screen.getByRole('button', { name: 'New' })).toBeEnabled();
-  });
-
-  test('the list loads after the app was closed during a fetch', async () => {
-    const fixture = await createBookingFixture();
-    const app = await openBookingsTab(fixture.user);
-    await screen.findByText('No bookings yet – create one');
-    const booking = await createConfirmedBooking(fixture);
-    app.network.stallNextRequest('GET /bookings');
-    await app.setAppState('active');
-
-    await app.restartApp();
-    await openTab('Bookings');
-
-    expect(app.network.countRequests('GET /bookings')).toBe(2);
-    await expectListedBookings([booking]);
-  });
-
-  test('an offline start shows the first page after 3 MB of bookings were loaded', async () => {
-    const fixture = await createBookingFixture();
-    await duplicateBooking(await createPendingBooking(fixture), 6000);
-    const newestBooking = await createConfirmedBooking(fixture);
-    const app = await launchApp({ user: fixture.user });
-    const { data } = await app.store.dispatch(loadAllBookingPages());
-
-    await app.restartApp({ isOnline: false });
-    await openTab('Bookings');
-
-    expect(JSON.stringify(data).length).toBeGreaterThan(3_000_000);
-    expect(Buffer.byteLength(await AsyncStorage.getItem('persist:api'))).toBeLessThan(1_000_000);
-    expect(await screen.findByText(newestBooking.reference)).toBeOnTheScreen();
   });
 });

@@ -156,7 +156,7 @@ describe('a changed estimate', () => {
 });
 
 describe('a lost response', () => {
-  test('the screen finds out that the booking is cancelled', async () => {
+  test('the refetched booking is reported as cancelled', async () => {
     const { app, booking } = await openCancelScreen();
     app.network.dropNextResponse(`POST /bookings/${booking.id}/cancel`);
 
