@@ -58,6 +58,20 @@ describe('room types', () => {
     expect(body.items.map(({ name }) => name)).toEqual(['Deluxe Twin', 'Family Suite']);
   });
 
+  test('a rate that is reverted after a lost response is saved', async () => {
+    const { network, roomType } = await openHotelAsStaff();
+    await pressButton('Edit Deluxe Twin');
+    await typeText('Net rate per night', '4000');
+    network.dropNextResponse(`PATCH /room-types/${roomType.id}`);
+    await pressButton('Save changes');
+    await screen.findByRole('radio', { name: /SAR 4,000\.00/ });
+
+    await typeText('Net rate per night', '400');
+    await pressButton('Save changes');
+
+    expect(await screen.findByRole('radio', { name: /SAR 400\.00/ })).toBeOnTheScreen();
+  });
+
   test('a deactivated room type cannot be booked', async () => {
     await openHotelAsStaff();
     await pressButton('Edit Deluxe Twin');

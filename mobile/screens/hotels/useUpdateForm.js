@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef } from 'react';
 import useSchemaForm from '../../hooks/useSchemaForm';
 import useSubmission from '../../hooks/useSubmission';
 import useToast from '../../hooks/useToast';
@@ -13,12 +13,19 @@ export default function useUpdateForm({
   onUpdated,
 }) {
   const toast = useToast();
-  const [initialRecord] = useState(record);
+  const baselineRef = useRef({ ...record });
   const form = useSchemaForm(schema, defaultValues);
+
+  function sendChangedFields(values) {
+    const changedFields = pickChangedFields(values, baselineRef.current);
+    // A failed request may have been applied, so later attempts send its fields even if reverted.
+    for (const fieldName of Object.keys(changedFields)) delete baselineRef.current[fieldName];
+    return updateRecord({ id: record.id, ...changedFields }).unwrap();
+  }
+
   const submission = useSubmission({
     form,
-    sendRequest: (values) =>
-      updateRecord({ id: record.id, ...pickChangedFields(values, initialRecord) }).unwrap(),
+    sendRequest: sendChangedFields,
     onSuccess({ name }) {
       toast.showSuccess(`${name} saved`);
       onUpdated();
