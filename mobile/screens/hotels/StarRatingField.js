@@ -1,7 +1,8 @@
 import { STAR_RATINGS } from '@wakala/domain/schemas/hotels';
 import { formatCount } from '@wakala/domain/text';
+import { useImperativeHandle } from 'react';
 import { useController } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import Column from '../../components/Column';
 import FieldMessage from '../../components/forms/FieldMessage';
 import Icon from '../../components/Icon';
@@ -12,6 +13,9 @@ import { sizes } from '../../constants/theme';
 
 export default function StarRatingField({ form }) {
   const { field, fieldState } = useController({ control: form.control, name: 'stars' });
+  // The form focuses its first invalid field. Closing the keyboard uncovers this field's error.
+  useImperativeHandle(field.ref, () => ({ focus: () => Keyboard.dismiss() }));
+
   return (
     <Column>
       <Row justify="space-between" canWrap>
