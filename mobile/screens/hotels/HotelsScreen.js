@@ -7,7 +7,6 @@ import SearchField from '../../components/SearchField';
 import NoMatches from '../../components/states/NoMatches';
 import TabHeader from '../../components/TabHeader';
 import usePermission from '../../hooks/usePermission';
-import useRefetchOnReturn from '../../hooks/useRefetchOnReturn';
 import useSearchText from '../../hooks/useSearchText';
 import { useListCitiesQuery, useListHotelsInfiniteQuery } from '../../services/api/hotelsApi';
 import HotelCard from './HotelCard';
@@ -16,10 +15,8 @@ import NoHotels from './NoHotels';
 const ALL_CITIES_OPTION = { value: '', label: 'All cities' };
 
 /** `selectedCity` stays an option after its last hotel is gone, so that the filter stays visible. */
-function useCityOptions(selectedCity) {
-  const query = useListCitiesQuery();
-  useRefetchOnReturn(query);
-  const cities = new Set(query.data?.items);
+function buildCityOptions(listedCities, selectedCity) {
+  const cities = new Set(listedCities);
   if (selectedCity) cities.add(selectedCity);
   return [...cities].map((city) => ({ value: city, label: city }));
 }
@@ -28,8 +25,14 @@ export default function HotelsScreen({ navigation }) {
   const canEdit = usePermission('editCatalog');
   const { text, setText, search } = useSearchText();
   const [city, setCity] = useState('');
-  const cityOptions = useCityOptions(city);
-  const query = useListHotelsInfiniteQuery({ search, city });
+  const hotelsQuery = useListHotelsInfiniteQuery({ search, city });
+  const citiesQuery = useListCitiesQuery();
+  const cityOptions = buildCityOptions(citiesQuery.data?.items, city);
+
+  function refetchHotelsAndCities(options) {
+    citiesQuery.refetch();
+    return hotelsQuery.refetch(options);
+  }
 
   function clearFilters() {
     setText('');
@@ -58,7 +61,7 @@ export default function HotelsScreen({ navigation }) {
         <SearchField placeholder="Hotel name" value={text} onChange={setText} />
       </TabHeader>
       <PagedList
-        query={query}
+        query={{ ...hotelsQuery, refetch: refetchHotelsAndCities }}
         header={cityChips}
         emptyState={
           search || city ? <NoMatches onClear={clearFilters} /> : <NoHotels onAdd={openAddHotel} />

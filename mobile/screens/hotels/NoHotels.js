@@ -6,7 +6,7 @@ import usePermission from '../../hooks/usePermission';
 export default function NoHotels({ onAdd }) {
   const canEdit = usePermission('editCatalog');
   const message = canEdit
-    ? 'Add a hotel with its room types and add-ons, so that agencies can book it.'
+    ? 'Add a hotel and its room types, so that agencies can book it.'
     : 'Hotels appear here as soon as our reservations team adds them.';
   return (
     <StateMessage
