@@ -39,7 +39,7 @@ export default function ChangeStayForm({ draft, hotel }) {
           tone="brand"
           icon="tag-check-outline"
           title="What is booked keeps its price"
-          message="A new room type or add-on takes the current price. Add-ons are in the next step."
+          message="A new room type or add-on takes the current price. Add-ons come next."
         />
         <StayFields form={form} roomTypes={roomTypes} />
       </ScrollContent>

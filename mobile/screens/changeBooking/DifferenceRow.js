@@ -16,26 +16,26 @@ function getDifferenceLabel(difference) {
   return isNegativeAmount(difference) ? 'To be refunded' : 'Nothing to debit or refund';
 }
 
-/** What changing `booking` to `quote` costs. It has two lines in every state, so a footer keeps its height. */
+/** The difference between the two totals. It has two lines in every state, so a footer keeps its height. */
 export default function DifferenceRow({ booking, quote }) {
   const { businessDate } = useCurrentUser();
   const difference = calculateTotalDifference(booking, quote);
   const waivedPenalty = calculateWaivedPenalty(booking, quote, businessDate);
   return (
-    <Row accessible testID="total-difference" gap="md">
-      <Column shouldGrow>
+    <Column accessible testID="total-difference">
+      <Row justify="space-between">
         <Text variant="label">{getDifferenceLabel(difference)}</Text>
-        {isPositiveAmount(waivedPenalty) ? (
-          <Text variant="caption" weight="semibold" color="warning">
-            Waives a penalty of {formatAmount(waivedPenalty)}
-          </Text>
-        ) : (
-          <Text variant="caption" color="textMuted">
-            {formatAmount(booking.grandTotal)} already paid
-          </Text>
-        )}
-      </Column>
-      <Money amount={getAbsoluteAmount(difference)} hasCurrency variant="heading" />
-    </Row>
+        <Money amount={getAbsoluteAmount(difference)} hasCurrency variant="heading" />
+      </Row>
+      {isPositiveAmount(waivedPenalty) ? (
+        <Text variant="caption" weight="semibold" color="warning">
+          Waives a penalty of {formatAmount(waivedPenalty)}
+        </Text>
+      ) : (
+        <Text variant="caption" color="textMuted">
+          {formatAmount(booking.grandTotal)} already paid
+        </Text>
+      )}
+    </Column>
   );
 }

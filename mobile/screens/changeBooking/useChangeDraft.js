@@ -3,7 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { convertBookingToStay } from '../../utils/bookingConversions';
 
-/** The two dates are one edit, since one user's checkIn and another's checkOut are nobody's stay. */
+/** The dates are one group, so that an edited checkIn never combines with a newer version's checkOut. */
 const STAY_FIELD_GROUPS = [['roomTypeId'], ['checkIn', 'checkOut'], ['rooms'], ['guests']];
 
 function pickEditedFields(stay, booking) {
@@ -13,7 +13,7 @@ function pickEditedFields(stay, booking) {
 }
 
 /**
- * Holds an unsaved change to `booking`, the version that the user is looking at. Only the edited
+ * Holds an unsaved change to `booking`, which is the displayed version. Only the edited
  * values are stored, so `setBooking` applies them to a newer version without undoing its changes.
  */
 export default function useChangeDraft(initialBooking) {
