@@ -28,7 +28,6 @@ export default function PeriodCard({ form, values }) {
       <DateRangeFields form={form} />
       <ChipGroup
         label="Period"
-        canWrap
         options={presets.map(({ label }) => ({ value: label, label }))}
         value={matchingLabels.includes(pressedLabel) ? pressedLabel : matchingLabels[0]}
         onChange={applyPreset}

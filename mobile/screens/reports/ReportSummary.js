@@ -15,7 +15,7 @@ export default function ReportSummary({ query }) {
     return (
       <TotalRow
         label={formatCount(summary.bookingCount, 'booking')}
-        detail="Net charged, after refunds"
+        detail="Net charged"
         amount={summary.chargedAmount}
       />
     );

@@ -8,6 +8,7 @@ import useCurrentUser from '../../hooks/useCurrentUser';
 import { useGetReportSummaryQuery } from '../../services/api/reportsApi';
 import { omitEmptyValues } from '../../services/api/requests';
 import FiltersCard from './FiltersCard';
+import FormatsCard from './FormatsCard';
 import PeriodCard from './PeriodCard';
 import ReportFooter from './ReportFooter';
 
@@ -29,6 +30,7 @@ export default function ReportsScreen() {
         <OfflineBanner />
         <PeriodCard form={form} values={values} />
         <FiltersCard form={form} values={values} />
+        <FormatsCard />
       </ScrollContent>
       <ReportFooter filter={filter} isFilterValid={isValid} summaryQuery={summaryQuery} />
     </Screen>

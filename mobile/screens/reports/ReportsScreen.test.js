@@ -25,7 +25,7 @@ async function createAgencyWithBooking() {
 async function openReports({ user }) {
   const app = await launchApp({ user });
   await app.openScreen('Reports');
-  await screen.findByText('Net charged, after refunds');
+  await screen.findByText('Net charged');
   return app;
 }
 
