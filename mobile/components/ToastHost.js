@@ -1,5 +1,5 @@
 import { createContext, useContext, useEffect, useId } from 'react';
-import { StyleSheet } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { colors, radius, shadows, spacing } from '../constants/theme';
@@ -7,13 +7,13 @@ import useToast from '../hooks/useToast';
 import Button from './Button';
 import Column from './Column';
 import IconCircle from './IconCircle';
-import Row from './Row';
 import Text from './Text';
 
-function renderToast({ isVisible, text1, text2, props: { onRetry } }, appearance) {
+/** A toast covers the header's buttons, so a tap dismisses it. */
+function renderToast({ isVisible, text1, text2, hide, props: { onRetry } }, appearance) {
   if (!isVisible) return null;
   return (
-    <Row role="alert" gap="md" style={styles.toast}>
+    <Pressable accessible={false} role="alert" onPress={() => hide()} style={styles.toast}>
       <IconCircle {...appearance} />
       <Column shouldGrow>
         <Text variant="label">{text1}</Text>
@@ -24,7 +24,7 @@ function renderToast({ isVisible, text1, text2, props: { onRetry } }, appearance
         )}
       </Column>
       {onRetry && <Button variant="text" label="Retry" isOnlineOnly onPress={onRetry} />}
-    </Row>
+    </Pressable>
   );
 }
 
@@ -64,6 +64,9 @@ export default function ToastHost() {
 
 const styles = StyleSheet.create({
   toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
     alignSelf: 'stretch',
     marginHorizontal: spacing.lg,
     padding: spacing.md,
