@@ -44,7 +44,7 @@ export default function WalletCard({ agency, children }) {
           color={isNegativeAmount(walletBalance) ? 'danger' : 'text'}
         />
       </Column>
-      <Row gap="md" canWrap>
+      <Row canWrap justify="space-between">
         <Figure label="Credit limit" amount={creditLimit} />
         <Figure
           testID="available-funds"
@@ -58,4 +58,4 @@ export default function WalletCard({ agency, children }) {
   );
 }
 
-const styles = StyleSheet.create({ figure: { flexGrow: 1, minWidth: '45%' } });
+const styles = StyleSheet.create({ figure: { minWidth: '48%' } });
