@@ -14,14 +14,10 @@ import packageJson from './package.json' with { type: 'json' };
 import { ROLE_HEADER, registerAuthentication } from './plugins/authentication.js';
 import { registerErrorHandler, sendError } from './plugins/errorHandler.js';
 import { registerIdempotency } from './plugins/idempotency.js';
+import { createLoggingOptions } from './plugins/logging.js';
 
 const BODY_LIMIT_BYTES = 100 * 1024;
 const REQUEST_TIMEOUT_MS = 30_000;
-
-/** Logs the route pattern instead of the URL, because paths and query strings can hold tokens. */
-function serializeRequest(request) {
-  return { method: request.method, route: request.routeOptions.url, ip: request.ip };
-}
 
 /** Builds the API without listening. Every `modules/<resource>/routes.js` is registered. */
 export async function createServer({ pool, clock, config }) {
@@ -33,12 +29,7 @@ export async function createServer({ pool, clock, config }) {
     frameworkErrors: sendError,
     // Fastify's own 503 has no `code`. A request that arrives while closing is served instead.
     return503OnClosing: false,
-    logger: {
-      level: config.logLevel,
-      serializers: { req: serializeRequest },
-      // PostgreSQL puts the values of a rejected row in `detail`.
-      redact: ['err.detail'],
-    },
+    ...createLoggingOptions(config.logLevel),
   });
   server.setValidatorCompiler(validatorCompiler);
   server.setSerializerCompiler(serializerCompiler);

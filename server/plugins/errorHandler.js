@@ -30,7 +30,7 @@ function convertToApiError(error) {
 /** Sends any error as `{ code, message, ...details }`. */
 export function sendError(error, request, reply) {
   const { statusCode, code, message, details } = convertToApiError(error);
-  if (statusCode >= 500) request.log.error({ err: error }, 'Request failed');
+  if (statusCode >= 500) request.log.error({ req: request, err: error }, 'Request failed');
   if (details.retryAfterSeconds) reply.header('retry-after', details.retryAfterSeconds);
   return reply
     .code(statusCode)
