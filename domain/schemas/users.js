@@ -14,6 +14,7 @@ const agencyIdSchema = createIdSchema('Choose an agency');
 export const userListQuerySchema = pageQuerySchema.extend({
   cursor: z.string().regex(CURSOR_PATTERN, 'Use the nextCursor of the previous page').optional(),
   agencyId: agencyIdSchema.optional(),
+  isStaff: z.stringbool('Send true or false').optional(),
   status: z.enum(USER_STATUSES, 'Choose a status').optional(),
   search: searchSchema.optional(),
 });

@@ -16,11 +16,12 @@ import InviteSheet from './InviteSheet';
 import NoUsers from './NoUsers';
 import UserRows from './UserRows';
 
-const STATUS_OPTIONS = [
-  { value: '', label: 'All' },
-  { value: 'active', label: 'Active' },
-  { value: 'invited', label: 'Invited' },
-  { value: 'disabled', label: 'Disabled' },
+const FILTER_OPTIONS = [
+  { value: 'all', label: 'All', params: {} },
+  { value: 'staff', label: 'Staff', params: { isStaff: true } },
+  { value: 'active', label: 'Active', params: { status: 'active' } },
+  { value: 'invited', label: 'Invited', params: { status: 'invited' } },
+  { value: 'disabled', label: 'Disabled', params: { status: 'disabled' } },
 ];
 
 /** Without `params.agencyId`, staff see the users of every agency. */
@@ -29,11 +30,14 @@ export default function UsersScreen({ route }) {
   const agencyId = currentUser.agencyId ?? route.params?.agencyId;
   const { currentData: agency } = useGetAgencyQuery(agencyId, { skip: !agencyId });
   const canManageUsers = usePermission('manageUsers');
-  const scopeLabel = usePermission('viewStaffUsers') ? 'Staff and all agencies' : 'All agencies';
+  const isStaffListed = usePermission('viewStaffUsers') && !agencyId;
+  const scopeLabel = isStaffListed ? 'Staff and all agencies' : 'All agencies';
   const isOnline = useIsOnline();
   const { text, setText, search } = useSearchText();
-  const [status, setStatus] = useState('');
-  const query = useListUsersInfiniteQuery({ agencyId, search, status: status || undefined });
+  const [filterName, setFilterName] = useState('all');
+  const filterOptions = FILTER_OPTIONS.filter(({ value }) => isStaffListed || value !== 'staff');
+  const { params } = FILTER_OPTIONS.find(({ value }) => value === filterName);
+  const query = useListUsersInfiniteQuery({ agencyId, search, ...params });
   const { sheet, openSheet } = useSheet();
 
   function openInviteSheet() {
@@ -42,7 +46,7 @@ export default function UsersScreen({ route }) {
 
   function clearFilters() {
     setText('');
-    setStatus('');
+    setFilterName('all');
   }
 
   const inviteButton = (
@@ -71,10 +75,15 @@ export default function UsersScreen({ route }) {
         query={query}
         shouldShowAgency={!agencyId}
         header={
-          <ChipGroup label="Status" options={STATUS_OPTIONS} value={status} onChange={setStatus} />
+          <ChipGroup
+            label="Show"
+            options={filterOptions}
+            value={filterName}
+            onChange={setFilterName}
+          />
         }
         emptyState={
-          search || status ? (
+          search || filterName !== 'all' ? (
             <NoMatches onClear={clearFilters} />
           ) : (
             <NoUsers onInvite={openInviteSheet} />

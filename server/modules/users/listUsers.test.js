@@ -114,6 +114,22 @@ for (const role of ['reservations', 'finance', 'agencyAdmin']) {
   });
 }
 
+test('the isStaff filter lists nobody from an agency', async () => {
+  await createUser();
+
+  const { body } = await staffAdminClient.get('/users', { isStaff: true });
+
+  assert.deepEqual(new Set(body.items.map(({ agencyId }) => agencyId)), new Set([null]));
+});
+
+test('the isStaff filter reveals no staff to finance', async () => {
+  const financeClient = await createClientForRole('finance');
+
+  const names = await listNames(financeClient, { isStaff: true });
+
+  assert.deepEqual(names, []);
+});
+
 for (const [search, fields] of [
   ['sahin', { displayName: 'Elif Şahin' }],
   ['احمد', { displayName: 'أحمد علي' }],

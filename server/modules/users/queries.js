@@ -38,11 +38,12 @@ function buildCursorCondition(cursor) {
 
 export async function findUserPage(
   db,
-  { agencyId, shouldExcludeStaff, status, search, cursor, limit, now },
+  { agencyId, shouldExcludeStaff, isStaff, status, search, cursor, limit, now },
 ) {
   const conditions = joinConditions([
     agencyId && sql`agency_id = ${agencyId}`,
     shouldExcludeStaff && sql`agency_id IS NOT NULL`,
+    isStaff !== undefined && sql`(agency_id IS NULL) = ${isStaff}`,
     status && sql`entries.status = ${status}`,
     search && buildSearchCondition(search),
     cursor && buildCursorCondition(cursor),
