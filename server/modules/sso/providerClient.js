@@ -6,7 +6,7 @@ const REQUEST_TIMEOUT_SECONDS = 10;
 /** Runs on each sign-on, so that neither startup nor a later request depends on an earlier outage. */
 function discoverProvider({ issuer, clientId, clientSecret }) {
   const issuerUrl = new URL(issuer);
-  return openid.discovery(issuerUrl, clientId, undefined, openid.ClientSecretBasic(clientSecret), {
+  return openid.discovery(issuerUrl, clientId, undefined, openid.ClientSecretPost(clientSecret), {
     timeout: REQUEST_TIMEOUT_SECONDS,
     // readConfig refuses an http issuer when PUBLIC_URL is https.
     execute: issuerUrl.protocol === 'http:' ? [openid.allowInsecureRequests] : [],
