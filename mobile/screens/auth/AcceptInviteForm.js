@@ -1,12 +1,12 @@
 import { ROLE_LABELS } from '@wakala/domain/labels';
 import { inviteAcceptanceSchema } from '@wakala/domain/schemas/auth';
-import Badge from '../../components/Badge';
 import Button from '../../components/Button';
 import DiscardGuard from '../../components/forms/DiscardGuard';
 import NewPasswordField from '../../components/forms/NewPasswordField';
 import TextField from '../../components/forms/TextField';
 import IconCircle from '../../components/IconCircle';
 import ListRow from '../../components/ListRow';
+import Text from '../../components/Text';
 import useSchemaForm from '../../hooks/useSchemaForm';
 import { useAcceptInviteMutation } from '../../services/api/authApi';
 import SingleSignOn from './SingleSignOn';
@@ -29,8 +29,13 @@ export default function AcceptInviteForm({ invite, onInvalidLink }) {
         leading={<IconCircle icon="briefcase-outline" />}
         title={invite.agencyName ?? 'Company staff'}
         subtitle={invite.email}
-        trailing={<Badge label={ROLE_LABELS[invite.role]} />}
-      />
+      >
+        <Text
+          variant="caption"
+          weight="semibold"
+          color="brand"
+        >{`Your role: ${ROLE_LABELS[invite.role]}`}</Text>
+      </ListRow>
       <TextField
         form={form}
         name="displayName"

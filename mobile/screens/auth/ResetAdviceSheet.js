@@ -5,7 +5,7 @@ const STEPS = [
   {
     icon: 'account-voice',
     title: 'Ask for a reset link',
-    subtitle: 'Your agency’s admin or a staff admin creates it under Users',
+    subtitle: 'From your agency’s admin or a staff admin',
   },
   {
     icon: 'cellphone-link',

@@ -1,4 +1,5 @@
 import Button from '../../components/Button';
+import OverlapViewport from '../../components/OverlapViewport';
 import Screen from '../../components/Screen';
 import ScrollContent from '../../components/ScrollContent';
 import OfflineBanner from '../../components/states/OfflineBanner';
@@ -17,21 +18,23 @@ export default function MoreScreen() {
   return (
     <Screen>
       <TabHeader title="More" hasOverlap />
-      <ScrollContent>
-        <ProfileCard onPress={() => openSheet(ProfileSheet)} />
-        <OfflineBanner />
-        <WorkspaceMenu />
-        <AccountMenu openSheet={openSheet} />
-        <Button
-          variant="dangerOutline"
-          icon="logout"
-          label="Sign out"
-          onPress={() => openSheet(SignOutSheet)}
-        />
-        <Text variant="caption" color="textMuted" align="center">
-          {`Wakala ${packageJson.version}`}
-        </Text>
-      </ScrollContent>
+      <OverlapViewport>
+        <ScrollContent>
+          <ProfileCard onPress={() => openSheet(ProfileSheet)} />
+          <OfflineBanner />
+          <WorkspaceMenu />
+          <AccountMenu openSheet={openSheet} />
+          <Button
+            variant="dangerOutline"
+            icon="logout"
+            label="Sign out"
+            onPress={() => openSheet(SignOutSheet)}
+          />
+          <Text variant="caption" color="textMuted" align="center">
+            {`Wakala ${packageJson.version}`}
+          </Text>
+        </ScrollContent>
+      </OverlapViewport>
       {sheet}
     </Screen>
   );

@@ -14,8 +14,10 @@ export default function ProfileCard({ onPress }) {
       <Row gap="md">
         <Avatar name={displayName} size={56} />
         <Column shouldGrow>
-          <Text variant="heading">{displayName}</Text>
-          <Text color="textMuted">
+          <Text variant="heading" numberOfLines={2}>
+            {displayName}
+          </Text>
+          <Text color="textMuted" numberOfLines={2}>
             {[ROLE_LABELS[role], agencyName].filter(Boolean).join(' · ')}
           </Text>
         </Column>

@@ -1,6 +1,7 @@
 import * as Clipboard from 'expo-clipboard';
 import { StyleSheet } from 'react-native';
 import Button from '../../components/Button';
+import Column from '../../components/Column';
 import IconCircle from '../../components/IconCircle';
 import Notice from '../../components/Notice';
 import Row from '../../components/Row';
@@ -40,12 +41,14 @@ export default function ShareLinkSheet({ title, recipient, introduction, lifetim
       </Text>
       <Row gap="md" style={styles.link}>
         <IconCircle icon="link-variant" />
-        <Text numberOfLines={2}>{url}</Text>
+        <Column shouldGrow>
+          <Text numberOfLines={1}>{url}</Text>
+        </Column>
       </Row>
       <Notice
         icon="clock-outline"
         title={`It works once, for ${lifetime}`}
-        message="Whoever opens it can sign in, so send it privately."
+        message="Send it privately: whoever opens it can sign in to this account."
       />
     </BottomSheet>
   );

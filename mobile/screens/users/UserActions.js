@@ -47,7 +47,7 @@ const ACTIONS = [
   },
   {
     title: 'Revoke invite',
-    subtitle: 'Cancel the link and remove this row',
+    subtitle: 'Stop the link from working',
     icon: 'email-remove-outline',
     tone: 'danger',
     Sheet: RevokeInviteSheet,

@@ -1,6 +1,5 @@
-import Column from '../../components/Column';
+import ListRow from '../../components/ListRow';
 import Notice from '../../components/Notice';
-import Row from '../../components/Row';
 import BottomSheet from '../../components/sheets/BottomSheet';
 import OfflineBanner from '../../components/states/OfflineBanner';
 import Text from '../../components/Text';
@@ -18,25 +17,17 @@ export default function UserSheet({ user, openSheet, onClose }) {
   return (
     <BottomSheet title={user.displayName ?? 'Invite'} onClose={onClose}>
       <OfflineBanner />
-      <Row gap="md">
-        <UserAvatar user={user} size={56} />
-        <Column shouldGrow>
-          <Text variant="label" selectable>
-            {user.email}
-          </Text>
-          <Row>
-            <Column shouldGrow>
-              <Text variant="caption" color="textMuted">
-                {describeRoleAndExpiry(user)}
-              </Text>
-              <Text variant="caption" color="textMuted">
-                {user.agencyName ?? 'Company staff'}
-              </Text>
-            </Column>
-            <UserStatusBadge user={user} />
-          </Row>
-        </Column>
-      </Row>
+      <ListRow
+        isCompact
+        leading={<UserAvatar user={user} />}
+        title={user.email}
+        subtitle={describeRoleAndExpiry(user)}
+        trailing={<UserStatusBadge user={user} />}
+      >
+        <Text variant="caption" color="textMuted">
+          {user.agencyName ?? 'Company staff'}
+        </Text>
+      </ListRow>
       {isCurrentUser && (
         <Notice title="This is you" message="Only another admin can change your role or status." />
       )}

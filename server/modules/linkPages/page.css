@@ -17,6 +17,7 @@ body {
     system-ui,
     sans-serif;
   text-align: center;
+  text-wrap: balance;
   overflow-wrap: anywhere;
 }
 
@@ -50,9 +51,11 @@ header strong {
 
 main {
   display: grid;
+  align-content: center;
   gap: 12px;
   width: 100%;
   max-width: 480px;
+  min-height: 40dvh;
   padding: 32px 24px 40px;
   border-radius: 24px 24px 0 0;
   background: #fff;
@@ -92,6 +95,18 @@ a:active {
 a.primary {
   background: linear-gradient(120deg, #0a5c2b, #14803a);
   color: #fff;
+}
+
+@media (max-height: 699px) {
+  header {
+    padding: 20px 24px;
+  }
+  header svg {
+    width: 64px;
+    height: 64px;
+    margin-bottom: 4px;
+    padding: 12px;
+  }
 }
 
 @media (min-width: 481px) {
