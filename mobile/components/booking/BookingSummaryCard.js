@@ -51,18 +51,24 @@ export default function BookingSummaryCard({
           )}
         </Column>
       </Row>
-      <Row align="flex-end">
-        <Column shouldGrow>
+      <Row canWrap align="flex-end">
+        <Column style={styles.details}>
           <Text variant="caption" color="textMuted">
             {detail}
           </Text>
           {note && (
-            <Text variant="caption" color={note.color} numberOfLines={2}>
+            <Text variant="caption" color={note.color}>
               {note.text}
             </Text>
           )}
         </Column>
-        <Money amount={amount} hasCurrency variant="subtitle" color={amountColor} />
+        <Money
+          amount={amount}
+          hasCurrency
+          variant="subtitle"
+          color={amountColor}
+          style={styles.amount}
+        />
       </Row>
     </Card>
   );
@@ -70,6 +76,8 @@ export default function BookingSummaryCard({
 
 const styles = StyleSheet.create({
   card: { paddingVertical: spacing.md },
+  details: { flexShrink: 1 },
+  amount: { marginLeft: 'auto' },
   date: {
     minWidth: 48,
     padding: spacing.xs,

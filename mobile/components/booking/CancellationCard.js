@@ -1,5 +1,5 @@
 import { isRefundAwaited } from '@wakala/domain/bookingStatus';
-import { formatMoney, isPositiveAmount } from '@wakala/domain/money';
+import { isPositiveAmount } from '@wakala/domain/money';
 import { formatTimestamp } from '../../utils/timestamps';
 import AmountRow from '../AmountRow';
 import Card from '../Card';
@@ -22,7 +22,7 @@ function RefundSummary({ booking }) {
         tone="warning"
         icon="clock-outline"
         title="Refund awaited"
-        message={`Our staff set the amount, up to ${formatMoney(booking.grandTotal)}. It is then credited to the agency wallet.`}
+        message="Our staff set the amount. It is then credited to the agency wallet."
       />
     );
   }

@@ -1,5 +1,6 @@
 import { canCancelBooking } from '@wakala/domain/bookingStatus';
 import { describePolicy } from '@wakala/domain/bookingText';
+import { StyleSheet } from 'react-native';
 import BookingStatusBadge from '../../components/booking/BookingStatusBadge';
 import CancellationTerms from '../../components/booking/CancellationTerms';
 import StayDates from '../../components/booking/StayDates';
@@ -9,6 +10,7 @@ import Icon from '../../components/Icon';
 import Row from '../../components/Row';
 import StarRating from '../../components/StarRating';
 import Text from '../../components/Text';
+import { spacing } from '../../constants/theme';
 import useCurrentUser from '../../hooks/useCurrentUser';
 
 function CaptionRow({ icon, text }) {
@@ -34,8 +36,8 @@ export default function StayCard({ booking }) {
   const isPolicyActive = booking.status === 'confirmed' && canCancelBooking(booking, businessDate);
   return (
     <Card>
-      <Row align="flex-start">
-        <Column shouldGrow>
+      <Row justify="space-between" style={styles.titleRow}>
+        <Column style={styles.hotel}>
           <Text variant="heading">{booking.hotelName}</Text>
           <StarRating stars={booking.hotelStars} city={booking.hotelCity} />
         </Column>
@@ -55,3 +57,9 @@ export default function StayCard({ booking }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  // The badge wraps above a long name. With wrap-reverse, flex-end aligns to the top.
+  titleRow: { flexWrap: 'wrap-reverse', alignItems: 'flex-end', rowGap: spacing.sm },
+  hotel: { flexShrink: 1 },
+});

@@ -19,10 +19,6 @@ function describePayment({ status, refundAmount, chargedAmount }) {
   };
 }
 
-function preventLineBreaks(text) {
-  return text.replaceAll(' ', '\u00a0');
-}
-
 export default function BookingCard({ booking, onPress }) {
   const { businessDate } = useCurrentUser();
   const paymentNote = describePayment(booking);
@@ -35,7 +31,7 @@ export default function BookingCard({ booking, onPress }) {
     <BookingSummaryCard
       booking={booking}
       badge={<BookingStatusBadge status={booking.status} />}
-      detail={stayDetails.map(preventLineBreaks).join(' · ')}
+      detail={stayDetails.join(' · ')}
       note={paymentNote}
       amount={booking.grandTotal}
       amountColor={paymentNote ? 'textMuted' : 'brand'}

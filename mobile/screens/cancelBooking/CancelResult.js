@@ -1,11 +1,15 @@
 import { formatDateRange } from '@wakala/domain/dates';
 import { isolateText } from '@wakala/domain/text';
 import { useEffect } from 'react';
+import { StyleSheet } from 'react-native';
 import CancellationCard from '../../components/booking/CancellationCard';
 import Button from '../../components/Button';
+import Column from '../../components/Column';
 import Footer from '../../components/Footer';
+import IconCircle from '../../components/IconCircle';
 import ScrollContent from '../../components/ScrollContent';
-import StateMessage from '../../components/states/StateMessage';
+import Text from '../../components/Text';
+import { spacing } from '../../constants/theme';
 import useAdapters from '../../hooks/useAdapters';
 
 const TITLE = 'Booking cancelled';
@@ -19,11 +23,16 @@ export default function CancelResult({ booking, onDone }) {
   return (
     <>
       <ScrollContent>
-        <StateMessage
-          icon="check-bold"
-          title={TITLE}
-          message={`${isolateText(booking.leadGuestName)} · ${formatDateRange(booking.checkIn, booking.checkOut)}`}
-        />
+        <Column gap="xs" align="center" style={styles.summary}>
+          <IconCircle icon="check-bold" size={72} />
+          <Text variant="title" align="center" role="heading" style={styles.title}>
+            {TITLE}
+          </Text>
+          <Text color="textMuted" align="center">
+            {isolateText(booking.leadGuestName)} ·{' '}
+            {formatDateRange(booking.checkIn, booking.checkOut)}
+          </Text>
+        </Column>
         <CancellationCard booking={booking} />
       </ScrollContent>
       <Footer>
@@ -32,3 +41,8 @@ export default function CancelResult({ booking, onDone }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  summary: { paddingVertical: spacing.md },
+  title: { marginTop: spacing.sm },
+});

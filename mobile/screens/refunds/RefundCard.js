@@ -13,24 +13,23 @@ function getBadgeProps({ refundAmount, penalty }) {
   return { label: 'Fully refunded', tone: 'brand', icon: 'check-circle' };
 }
 
+function describePenalty(penalty) {
+  if (penalty === null) return 'No fixed policy';
+  return isPositiveAmount(penalty) ? `Penalty ${formatAmount(penalty)}` : 'No penalty';
+}
+
 /** Shows the refund, or the booking total while the refund is awaited. */
 export default function RefundCard({ refund, onPress }) {
-  const { refundAmount, penalty, grandTotal } = refund;
-  const isAwaited = refundAmount === null;
-  const note = isAwaited
-    ? { text: 'Enter a refund of up to', color: 'warning' }
-    : {
-        text: isPositiveAmount(penalty) ? `Penalty ${formatAmount(penalty)}` : 'No penalty',
-        color: 'textMuted',
-      };
+  const { refundAmount, grandTotal } = refund;
+  const isCredited = refundAmount !== null && isPositiveAmount(refundAmount);
   return (
     <BookingSummaryCard
       booking={refund}
       badge={<Badge {...getBadgeProps(refund)} />}
       detail={`Cancelled · ${formatDay(refund.at)}`}
-      note={note}
+      note={{ text: describePenalty(refund.penalty), color: 'textMuted' }}
       amount={refundAmount ?? grandTotal}
-      amountColor={!isAwaited && isPositiveAmount(refundAmount) ? 'brand' : 'textMuted'}
+      amountColor={isCredited ? 'brand' : 'textMuted'}
       onPress={onPress}
     />
   );

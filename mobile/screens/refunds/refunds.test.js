@@ -51,6 +51,14 @@ test('raising a refund shows the difference first, and credits only that', async
   expect(await getWalletBalance(booking.agencyId)).toBe('4380.00');
 });
 
+test('"Refund all" offers to credit the rest of the total', async () => {
+  await openRaiseSheet();
+
+  await pressButton('Refund all');
+
+  expect(screen.getByRole('button', { name: 'Credit SAR 810.00' })).toBeOnTheScreen();
+});
+
 test('a refund cannot be lowered', async () => {
   await openRaiseSheet();
   await typeText('New total refund', '800');
