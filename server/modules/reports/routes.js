@@ -5,7 +5,7 @@ import { createPdfRenderer } from '../../pdf/renderer.js';
 import { createFileResponse, reportSummaryResponse, sendFile } from './responses.js';
 import { exportBooking, exportReport, getReportSummary } from './service.js';
 
-const DOWNLOAD_IDLE_TIMEOUT_MS = 60_000;
+const DOWNLOAD_IDLE_TIMEOUT_MS = 30_000;
 
 export default async function registerReportRoutes(server) {
   const pdfRenderer = createPdfRenderer();
