@@ -1,5 +1,6 @@
 import { hasPermission } from '@wakala/domain/permissions';
 import { useState } from 'react';
+import OverlapViewport from '../../components/OverlapViewport';
 import SegmentedControl from '../../components/SegmentedControl';
 import useCurrentUser from '../../hooks/useCurrentUser';
 import UserList from '../users/UserList';
@@ -30,5 +31,9 @@ export default function AgencySegments({ agencyId, onRefresh, children }) {
       />
     </>
   );
-  return <List agencyId={agencyId} header={header} onRefresh={onRefresh} />;
+  return (
+    <OverlapViewport>
+      <List agencyId={agencyId} header={header} onRefresh={onRefresh} />
+    </OverlapViewport>
+  );
 }

@@ -1,4 +1,5 @@
 import Notice from '../../components/Notice';
+import OverlapViewport from '../../components/OverlapViewport';
 import Screen from '../../components/Screen';
 import ScrollContent from '../../components/ScrollContent';
 import OfflineBanner from '../../components/states/OfflineBanner';
@@ -34,11 +35,13 @@ export default function MyAgencyScreen() {
         {overview}
       </AgencySegments>
     ) : (
-      <ScrollContent onRefresh={query.refetch}>
-        <OfflineBanner query={query} />
-        {overview}
-        <AgencyProfile agency={agency} />
-      </ScrollContent>
+      <OverlapViewport>
+        <ScrollContent onRefresh={query.refetch}>
+          <OfflineBanner query={query} />
+          {overview}
+          <AgencyProfile agency={agency} />
+        </ScrollContent>
+      </OverlapViewport>
     );
   }
 
