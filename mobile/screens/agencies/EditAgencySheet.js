@@ -1,11 +1,11 @@
 import { formatAmount } from '@wakala/domain/money';
 import { agencyDetailsSchema } from '@wakala/domain/schemas/agencies';
 import FormSheet from '../../components/forms/FormSheet';
+import useChangedFields from '../../hooks/useChangedFields';
 import useSchemaForm from '../../hooks/useSchemaForm';
 import useSubmission from '../../hooks/useSubmission';
 import useToast from '../../hooks/useToast';
 import { useUpdateAgencyMutation } from '../../services/api/agenciesApi';
-import { pickChangedFields } from '../../utils/changedFields';
 import AgencyDetailsFields from './AgencyDetailsFields';
 
 export default function EditAgencySheet({ agency, onClose }) {
@@ -16,11 +16,11 @@ export default function EditAgencySheet({ agency, onClose }) {
     contactEmail,
     creditLimit: formatAmount(creditLimit),
   });
+  const collectChangedFields = useChangedFields(agency);
   const [updateAgency] = useUpdateAgencyMutation();
   const submission = useSubmission({
     form,
-    sendRequest: (values) =>
-      updateAgency({ agencyId, ...pickChangedFields(values, agency) }).unwrap(),
+    sendRequest: (values) => updateAgency({ agencyId, ...collectChangedFields(values) }).unwrap(),
     onSuccess() {
       onClose();
       toast.showSuccess('Agency saved');

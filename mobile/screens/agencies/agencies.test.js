@@ -3,8 +3,14 @@ import { openTab, pressButton, typeText } from '../../testing/interactions';
 import { launchApp } from '../../testing/launchApp';
 import { openAgency } from '../../testing/openAgency';
 
-const { createAgency, createBookingFixture, createConfirmedBooking, createUser, updateRecord } =
-  testServer;
+const {
+  createAgency,
+  createBookingFixture,
+  createClientForRole,
+  createConfirmedBooking,
+  createUser,
+  updateRecord,
+} = testServer;
 
 async function openAgencies(role) {
   const app = await launchApp({ user: await createUser({ role }) });
@@ -90,6 +96,23 @@ test('an edit keeps a concurrent change to another field', async () => {
 
   await screen.findByRole('heading', { name: 'Rihlat Tours' });
   expect(screen.getByTestId('available-funds')).toHaveTextContent('900.00');
+});
+
+test('a credit limit that is reverted after a lost response is saved', async () => {
+  const agency = await createAgency({ creditLimit: '500.00' });
+  const { network } = await openAgency(agency, 'staffAdmin');
+  await pressButton('Edit');
+  await typeText('Credit limit', '9000');
+  network.dropNextResponse(`PATCH /agencies/${agency.id}`);
+  await pressButton('Save changes');
+  await screen.findByText('Can’t reach Wakala');
+  await typeText('Credit limit', '500');
+
+  await pressButton('Save changes');
+
+  await screen.findByText('Agency saved');
+  const client = await createClientForRole('finance');
+  expect((await client.get(`/agencies/${agency.id}`)).body.creditLimit).toBe('500.00');
 });
 
 test('a retried suspension leaves the agency suspended', async () => {

@@ -1,8 +1,7 @@
-import { useRef } from 'react';
+import useChangedFields from '../../hooks/useChangedFields';
 import useSchemaForm from '../../hooks/useSchemaForm';
 import useSubmission from '../../hooks/useSubmission';
 import useToast from '../../hooks/useToast';
-import { pickChangedFields } from '../../utils/changedFields';
 
 /** Returns the `form` and `submission` that update `record`. `updateRecord` is a mutation trigger. */
 export default function useUpdateForm({
@@ -13,19 +12,13 @@ export default function useUpdateForm({
   onUpdated,
 }) {
   const toast = useToast();
-  const baselineRef = useRef({ ...record });
+  const collectChangedFields = useChangedFields(record);
   const form = useSchemaForm(schema, defaultValues);
-
-  function sendChangedFields(values) {
-    const changedFields = pickChangedFields(values, baselineRef.current);
-    // A failed request may have been applied, so later attempts send its fields even if reverted.
-    for (const fieldName of Object.keys(changedFields)) delete baselineRef.current[fieldName];
-    return updateRecord({ id: record.id, ...changedFields }).unwrap();
-  }
 
   const submission = useSubmission({
     form,
-    sendRequest: sendChangedFields,
+    sendRequest: (values) =>
+      updateRecord({ id: record.id, ...collectChangedFields(values) }).unwrap(),
     onSuccess({ name }) {
       toast.showSuccess(`${name} saved`);
       onUpdated();

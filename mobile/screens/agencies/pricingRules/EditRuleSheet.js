@@ -1,12 +1,13 @@
+import useChangedFields from '../../../hooks/useChangedFields';
 import { useUpdatePricingRuleMutation } from '../../../services/api/pricingRulesApi';
-import { pickChangedFields } from '../../../utils/changedFields';
 import PricingRuleSheet from './PricingRuleSheet';
 
 export default function EditRuleSheet({ rule, onClose }) {
+  const collectChangedFields = useChangedFields(rule);
   const [updateRule] = useUpdatePricingRuleMutation();
 
   function saveRule(values) {
-    return updateRule({ ruleId: rule.id, ...pickChangedFields(values, rule) }).unwrap();
+    return updateRule({ ruleId: rule.id, ...collectChangedFields(values) }).unwrap();
   }
 
   return (
