@@ -50,7 +50,8 @@ export function createDatabase(pool, { queryTimeoutMs = QUERY_TIMEOUT_MS } = {})
 
   function convertRows({ fields, rows }) {
     const propertyNames = fields.map((field) => getPropertyName(field.name));
-    return rows.map((values) => {
+    // pg's result survives until a major garbage collection. Emptying it frees the raw rows sooner.
+    return rows.splice(0).map((values) => {
       const row = {};
       propertyNames.forEach((name, index) => {
         row[name] = values[index];
