@@ -25,6 +25,7 @@ export function seedDatabaseIfEmpty(context) {
 
     // A service that opens a transaction joins this one.
     const db = { ...transaction, runTransaction: (operation) => operation(transaction) };
+    // The first argument of the seed's functions. `staff` holds one user for each staff role.
     const simulation = {
       ...createTimeline({ ...context, db }),
       random: new Chance(RANDOM_SEED),

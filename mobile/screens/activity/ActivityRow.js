@@ -39,9 +39,9 @@ export default function ActivityRow({ event, timeText }) {
       <IconCircle {...getEventAppearance(event.type)} />
       <Column shouldGrow gap="xs">
         <EventSummary summary={summary} />
-        <Row>
+        <Row align="flex-start">
           <Column shouldGrow>
-            <Text variant="caption" color="textMuted" numberOfLines={1}>
+            <Text variant="caption" color="textMuted">
               {names.map(isolateText).join(' · ')}
             </Text>
           </Column>

@@ -113,7 +113,9 @@ describe('rows', () => {
 
     await openActivity(user);
 
-    expect(await screen.findByText(/SAR 0\.00.+→.+SAR 900\.00/)).toBeOnTheScreen();
+    expect(
+      await screen.findByLabelText('Credit limit, from SAR 0.00 to SAR 900.00'),
+    ).toBeOnTheScreen();
   });
 
   test('an agent of a new agency sees the empty state, without a filter', async () => {

@@ -16,7 +16,7 @@ export default function EmptyChart({ days }) {
       <ListRow
         leading={<HotelIllustration size={64} />}
         title={`No bookings in the last ${days} days`}
-        subtitle="New bookings are charted here, day by day."
+        subtitle="New ones appear here by day."
       />
       {canBook && (
         <Button

@@ -16,7 +16,7 @@ const STEPS = [
     fieldName: 'hasHotel',
     icon: 'bed-king-outline',
     title: 'Add a hotel',
-    subtitle: 'With its room types, rates and add-ons',
+    subtitle: 'With its room types and rates',
     routeName: 'AddHotel',
   },
   {

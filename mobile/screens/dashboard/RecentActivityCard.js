@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
+import { isToday } from 'date-fns/isToday';
 import { View } from 'react-native';
 import Card from '../../components/Card';
 import CardTitle from '../../components/CardTitle';
 import Divider from '../../components/Divider';
 import Text from '../../components/Text';
 import { getUsableData } from '../../utils/queryData';
-import { formatTimestamp } from '../../utils/timestamps';
+import { formatDay, formatTime } from '../../utils/timestamps';
 import ActivityRow from '../activity/ActivityRow';
 import CardLink from './CardLink';
 import CardPlaceholder from './CardPlaceholder';
@@ -17,7 +18,10 @@ function renderEvents(events) {
   return events.map((event, index) => (
     <View key={event.id}>
       {index > 0 && <Divider />}
-      <ActivityRow event={event} timeText={formatTimestamp(event.at)} />
+      <ActivityRow
+        event={event}
+        timeText={isToday(event.at) ? formatTime(event.at) : formatDay(event.at)}
+      />
     </View>
   ));
 }

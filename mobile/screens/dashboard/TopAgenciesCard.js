@@ -26,9 +26,7 @@ export default function TopAgenciesCard({ agencies, onOpen }) {
           style={styles.agency}
         >
           <Row gap="md" align="flex-end" justify="space-between">
-            <Text variant="label" numberOfLines={2}>
-              {name}
-            </Text>
+            <Text variant="label">{name}</Text>
             <Money amount={revenue} />
           </Row>
           <ProgressBar fraction={Number(revenue) / Number(agencies[0].revenue)} />
