@@ -13,14 +13,14 @@ async function countBlockedQueries(db) {
 }
 
 /**
- * Makes a race deterministic. It locks the row of `userId`, calls each of `requestFunctions` once
+ * Makes a race deterministic. It locks the row `rowId`, calls each of `requestFunctions` once
  * the previous request is blocked on a lock, then unlocks the row and resolves to the responses.
  */
-export async function queueBehindUserLock(db, userId, requestFunctions) {
+export async function queueBehindRowLock(db, tableName, rowId, requestFunctions) {
   const signal = AbortSignal.timeout(TIMEOUT_MS);
   const requests = [];
   await db.runTransaction(async (transaction) => {
-    await lockRow(transaction, 'users', userId);
+    await lockRow(transaction, tableName, rowId);
     for (const sendRequest of requestFunctions) {
       requests.push(sendRequest());
       while ((await countBlockedQueries(db)) < requests.length) {

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { PASSWORD } from '@wakala/dev/testing/accountFixtures';
 import { createApiClient, getSuccessBody } from '@wakala/dev/testing/apiClient';
-import { queueBehindUserLock } from '@wakala/dev/testing/lockQueue';
+import { queueBehindRowLock } from '@wakala/dev/testing/lockQueue';
 import { setUpTestServer } from '@wakala/dev/testing/setUpTestServer';
 
 const { anonymousClient, baseUrl, clock, createUser, db, updateRecord } = await setUpTestServer();
@@ -113,7 +113,7 @@ test('logout keeps the other sessions of the user', async () => {
 test('logout also invalidates the tokens of a concurrent refresh', async () => {
   const session = await signIn();
 
-  const [refreshResponse] = await queueBehindUserLock(db, session.user.id, [
+  const [refreshResponse] = await queueBehindRowLock(db, 'users', session.user.id, [
     () => refreshSession(session),
     () => endSession(session),
   ]);

@@ -7,6 +7,7 @@ import {
   createInvite,
 } from '@wakala/dev/testing/accountFixtures';
 import { findAgencyEvents } from '@wakala/dev/testing/activityEvents';
+import { queueBehindRowLock } from '@wakala/dev/testing/lockQueue';
 import { setUpTestServer } from '@wakala/dev/testing/setUpTestServer';
 import { findRow } from '../../database/statements.js';
 
@@ -87,9 +88,15 @@ test('an unknown token gets 410', async () => {
 test('an invite accepted twice at once creates one user', async () => {
   const invite = await createInvite(adminClient);
 
-  const responses = await Promise.all([acceptInvite(invite), acceptInvite(invite)]);
+  const responses = await queueBehindRowLock(db, 'invites', invite.id, [
+    () => acceptInvite(invite),
+    () => acceptInvite(invite),
+  ]);
 
-  assert.deepEqual(responses.map(({ status }) => status).sort(), [200, 410]);
+  assert.deepEqual(
+    responses.map(({ status }) => status),
+    [200, 410],
+  );
 });
 
 test('two agencies’ invites for one email, accepted at once, create one user', async () => {
@@ -97,9 +104,15 @@ test('two agencies’ invites for one email, accepted at once, create one user',
   const otherAdminClient = await createClientForRole('agencyAdmin');
   const secondInvite = await createInvite(otherAdminClient, { email: firstInvite.email });
 
-  const responses = await Promise.all([acceptInvite(firstInvite), acceptInvite(secondInvite)]);
+  const responses = await queueBehindRowLock(db, 'invites', firstInvite.id, [
+    () => acceptInvite(firstInvite),
+    () => acceptInvite(secondInvite),
+  ]);
 
-  assert.deepEqual(responses.map(({ status }) => status).sort(), [200, 409]);
+  assert.deepEqual(
+    responses.map(({ status }) => status),
+    [200, 409],
+  );
 });
 
 test('a refused password does not consume the invite', async () => {

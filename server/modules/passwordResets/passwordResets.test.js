@@ -9,7 +9,7 @@ import {
 } from '@wakala/dev/testing/accountFixtures';
 import { findAgencyEvents } from '@wakala/dev/testing/activityEvents';
 import { createApiClient, getSuccessBody } from '@wakala/dev/testing/apiClient';
-import { queueBehindUserLock } from '@wakala/dev/testing/lockQueue';
+import { queueBehindRowLock } from '@wakala/dev/testing/lockQueue';
 import { setUpTestServer } from '@wakala/dev/testing/setUpTestServer';
 
 const testServer = await setUpTestServer();
@@ -70,11 +70,17 @@ test('issuing a link writes an activity event', async () => {
 });
 
 test('a link used twice at once works once', async () => {
-  const { token } = await createResetFixture();
+  const { agent, token } = await createResetFixture();
 
-  const responses = await Promise.all([resetPassword(token), resetPassword(token)]);
+  const responses = await queueBehindRowLock(db, 'users', agent.id, [
+    () => resetPassword(token),
+    () => resetPassword(token),
+  ]);
 
-  assert.deepEqual(responses.map(({ status }) => status).sort(), [200, 410]);
+  assert.deepEqual(
+    responses.map(({ status }) => status),
+    [200, 410],
+  );
 });
 
 test('a link expires after 24 hours', async () => {
@@ -141,7 +147,7 @@ test('an agency admin cannot issue a link for a staff user', async () => {
 test('a login with the old password fails if a concurrent reset commits first', async () => {
   const { agent, token } = await createResetFixture();
 
-  const [, loginResponse] = await queueBehindUserLock(db, agent.id, [
+  const [, loginResponse] = await queueBehindRowLock(db, 'users', agent.id, [
     () => resetPassword(token),
     () => signIn(agent, PASSWORD),
   ]);
@@ -153,7 +159,7 @@ test('a password change fails if a concurrent reset commits first', async () => 
   const { agent, token } = await createResetFixture();
   const agentClient = await createClient(agent);
 
-  const [, changeResponse] = await queueBehindUserLock(db, agent.id, [
+  const [, changeResponse] = await queueBehindRowLock(db, 'users', agent.id, [
     () => resetPassword(token),
     () => agentClient.post('/me/password', PASSWORD_CHANGE),
   ]);
@@ -165,7 +171,7 @@ test('a reset also invalidates the tokens of a concurrent refresh', async () => 
   const { agent, token } = await createResetFixture();
   const { refreshToken } = await createSession(agent);
 
-  const [refreshResponse] = await queueBehindUserLock(db, agent.id, [
+  const [refreshResponse] = await queueBehindRowLock(db, 'users', agent.id, [
     () => anonymousClient.post('/auth/refresh', { refreshToken }),
     () => resetPassword(token),
   ]);

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
-import { queueBehindUserLock } from '@wakala/dev/testing/lockQueue';
+import { queueBehindRowLock } from '@wakala/dev/testing/lockQueue';
 import { setUpTestServer } from '@wakala/dev/testing/setUpTestServer';
 import sql from 'sql-template-tag';
 
@@ -29,7 +29,7 @@ for (const [action, changes] of [
     const firstAdmin = await createStaffAdmin();
     const secondAdmin = await createStaffAdmin();
 
-    const responses = await queueBehindUserLock(db, secondAdmin.id, [
+    const responses = await queueBehindRowLock(db, 'users', secondAdmin.id, [
       () => firstAdmin.client.patch(`/users/${secondAdmin.id}`, changes),
       () => secondAdmin.client.patch(`/users/${firstAdmin.id}`, changes),
     ]);

@@ -8,7 +8,7 @@ import {
   generateEmail,
 } from '@wakala/dev/testing/accountFixtures';
 import { findAgencyEvents } from '@wakala/dev/testing/activityEvents';
-import { queueBehindUserLock } from '@wakala/dev/testing/lockQueue';
+import { queueBehindRowLock } from '@wakala/dev/testing/lockQueue';
 import { setUpTestServer } from '@wakala/dev/testing/setUpTestServer';
 
 const testServer = await setUpTestServer();
@@ -109,7 +109,7 @@ for (const [fieldName, changes] of [
   test(`an admin cannot issue an invite during their own ${fieldName} change`, async () => {
     const { admin, adminClient } = await createAgencyUsers(testServer);
 
-    const [, inviteResponse] = await queueBehindUserLock(db, admin.id, [
+    const [, inviteResponse] = await queueBehindRowLock(db, 'users', admin.id, [
       () => updateUser(admin, changes),
       () => adminClient.post('/invites', { email: generateEmail(), role: 'agencyAdmin' }),
     ]);
