@@ -1,6 +1,6 @@
 import { parse } from 'csv-parse/sync';
 import sql from 'sql-template-tag';
-import { extractText } from 'unpdf';
+import { extractText, getDocumentProxy } from 'unpdf';
 
 /** Resolves to the text of each page of a PDF, with one space between words and lines. */
 export async function extractPdfPages(pdfBytes) {
@@ -10,6 +10,15 @@ export async function extractPdfPages(pdfBytes) {
 
 export async function extractPdfText(pdfBytes) {
   return (await extractPdfPages(pdfBytes)).join(' ');
+}
+
+/** Resolves to the number of distinct glyphs that draw `character` on the first page of a PDF. */
+export async function countPdfGlyphs(pdfBytes, character) {
+  const document = await getDocumentProxy(new Uint8Array(pdfBytes));
+  const page = await document.getPage(1);
+  const { argsArray } = await page.getOperatorList();
+  const glyphs = argsArray.flat(2).filter((argument) => argument?.unicode === character);
+  return new Set(glyphs.map((glyph) => glyph.originalCharCode)).size;
 }
 
 /** Returns the rows of a CSV file as objects, keyed by its header row. */

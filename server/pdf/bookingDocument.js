@@ -56,7 +56,7 @@ function describeCancellation({ cancellation, chargedAmount }, timeZone) {
   const { at, reason, isDebited, penalty, refundAmount } = cancellation;
   return {
     time: formatBusinessTime(new Date(at), timeZone),
-    reason: reason && formatUserText(reason.replace(/\s+/g, ' ')),
+    reason: reason && formatUserText(reason),
     isDebited,
     penalty: penalty && formatAmount(penalty),
     refundAmount: refundAmount && formatAmount(refundAmount),

@@ -2,18 +2,22 @@ import { getBusinessDate } from '@wakala/domain/businessDate';
 import { formatDate, formatTimeZone } from '@wakala/domain/dates';
 import { isolateText } from '@wakala/domain/text';
 
+/** Invisible characters can make Typst panic. A joiner between letters is spelling, so it stays. */
+const INVISIBLE_CHARACTER_PATTERN =
+  /(?!(?<=\p{L}\p{M}*)\p{Join_Control}\p{L})\p{Default_Ignorable_Code_Point}/gu;
 const LONG_WORD_PATTERN = /\S{17,}/gu;
 /** 8 characters, each with its combining marks, that more characters follow. */
 const WORD_SEGMENT_PATTERN = /(?:\P{M}\p{M}*){8}(?=\P{M})/gu;
 const ZERO_WIDTH_SPACE = '\u200b';
 
-/** Isolates text that a user typed, and lets a long word wrap instead of overflowing its column. */
+function insertBreakOpportunities(word) {
+  return word.replace(WORD_SEGMENT_PATTERN, `$&${ZERO_WIDTH_SPACE}`);
+}
+
+/** Returns typed text as one isolated paragraph, whose long words wrap instead of overflowing. */
 export function formatUserText(text) {
-  return isolateText(
-    text.replace(LONG_WORD_PATTERN, (word) =>
-      word.replace(WORD_SEGMENT_PATTERN, `$&${ZERO_WIDTH_SPACE}`),
-    ),
-  );
+  const paragraph = text.replace(INVISIBLE_CHARACTER_PATTERN, '').replace(/\s+/g, ' ');
+  return isolateText(paragraph.replace(LONG_WORD_PATTERN, insertBreakOpportunities));
 }
 
 /** Formats the Date `time` as "8 Jan 2027, 09:00 Riyadh time". */

@@ -1,58 +1,40 @@
-import { Piscina } from 'piscina';
+import pLimit from 'p-limit';
+import { Tinypool } from 'tinypool';
 import { ApiError } from '../errors.js';
 
-const MAX_PENDING_COUNTS = { booking: 100, report: 8 };
+const WORKER_IDLE_TIMEOUT_MS = 10 * 60_000;
 const RETRY_AFTER_SECONDS = 5;
 
-/** One worker thread, which starts with the first task and then keeps its fonts loaded. */
-function createWorkerPool() {
-  return new Piscina({
+/**
+ * Renders `templates/<templateName>.typ`, one document at a time, in a child process that starts on
+ * demand. A thread would not do: a panic in Typst aborts its whole process. `renderPdf` rejects
+ * with SERVICE_UNAVAILABLE while `maxQueueSize` documents are waiting.
+ */
+export function createPdfRenderer({ templateName, maxQueueSize, log }) {
+  // Tinypool's own queue stalls after a worker crashes.
+  const runSerially = pLimit(1);
+  const pool = new Tinypool({
     filename: new URL('worker.js', import.meta.url).href,
+    runtime: 'child_process',
+    serialization: 'advanced',
+    execArgv: [],
     minThreads: 0,
     maxThreads: 1,
-    idleTimeout: Infinity,
+    idleTimeout: WORKER_IDLE_TIMEOUT_MS,
   });
-}
+  pool.on('error', (error) => log.warn({ err: error, templateName }, 'An idle PDF worker exited'));
 
-/**
- * Renders PDFs off the main thread. Each template has its own pool, so a booking never waits for a
- * report. A render rejects with SERVICE_UNAVAILABLE while its template's queue is full.
- */
-export function createPdfRenderer() {
-  const pools = { booking: createWorkerPool(), report: createWorkerPool() };
-  const pendingCounts = { booking: 0, report: 0 };
-
-  async function renderPdf(templateName, { now, config }, subject) {
-    if (pendingCounts[templateName] >= MAX_PENDING_COUNTS[templateName]) {
+  async function renderPdf({ now, config }, subject) {
+    if (runSerially.pendingCount >= maxQueueSize) {
       throw new ApiError(
         'SERVICE_UNAVAILABLE',
-        `The ${templateName} PDF queue is full (${pendingCounts[templateName]} pending)`,
+        `The ${templateName} PDF queue has reached maxQueueSize (${maxQueueSize})`,
         { retryAfterSeconds: RETRY_AFTER_SECONDS },
       );
     }
-    // All threads share Typst's layout cache, and evicting it makes a running report start over.
-    const shouldEvictCache = templateName === 'report' || pendingCounts.report === 0;
-    const task = {
-      templateName,
-      subject,
-      now,
-      timeZone: config.businessTimeZone,
-      shouldEvictCache,
-    };
-    pendingCounts[templateName] += 1;
-    try {
-      return Buffer.from(await pools[templateName].run(task));
-    } finally {
-      pendingCounts[templateName] -= 1;
-    }
+    const task = { templateName, subject, now, timeZone: config.businessTimeZone };
+    return Buffer.from(await runSerially(() => pool.run(task)));
   }
 
-  return {
-    renderBooking: (context, booking) => renderPdf('booking', context, booking),
-    /** `report` is `{ filter, rows }`. */
-    renderReport: (context, report) => renderPdf('report', context, report),
-    async closePools() {
-      await Promise.all(Object.values(pools).map((pool) => pool.close()));
-    },
-  };
+  return { renderPdf, stopWorker: () => pool.destroy() };
 }

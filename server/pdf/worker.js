@@ -15,7 +15,7 @@ const compiler = NodeCompiler.create({
 });
 
 /** Returns the PDF of `subject`. The template reads JSON, so no value is parsed as Typst markup. */
-export default function compilePdf({ templateName, subject, now, timeZone, shouldEvictCache }) {
+export default function compilePdf({ templateName, subject, now, timeZone }) {
   const data = {
     ...BUILDERS_BY_TEMPLATE[templateName](subject, timeZone),
     exportTime: formatBusinessTime(now, timeZone),
@@ -29,6 +29,7 @@ export default function compilePdf({ templateName, subject, now, timeZone, shoul
       { pdfTags: false },
     );
   } finally {
-    if (shouldEvictCache) compiler.evictCache(0);
+    // Typst keeps every layout in memory until it is evicted.
+    compiler.evictCache(0);
   }
 }

@@ -1,6 +1,10 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
-import { extractPdfPages, extractPdfText } from '@wakala/dev/testing/exportFixtures';
+import {
+  countPdfGlyphs,
+  extractPdfPages,
+  extractPdfText,
+} from '@wakala/dev/testing/exportFixtures';
 import { setUpTestServer } from '@wakala/dev/testing/setUpTestServer';
 
 const {
@@ -161,6 +165,12 @@ describe('guest names', () => {
 
     const wordsFromLeft = text.match(/1 guest (.*) Lead guest/)[1].split(' ');
     assert.equal(wordsFromLeft.reverse().join(' '), 'محمد عبد الله');
+  });
+
+  test('Arabic letters are joined: meem has an initial and a medial form', async () => {
+    const pdfBytes = await downloadPdfWithGuest('محمد عبد الله');
+
+    assert.equal(await countPdfGlyphs(pdfBytes, 'م'), 2);
   });
 
   for (const [fullName, expectedFontName] of [

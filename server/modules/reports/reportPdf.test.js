@@ -1,7 +1,10 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
+import { setTimeout } from 'node:timers/promises';
 import { copyBooking, extractPdfPages, extractPdfText } from '@wakala/dev/testing/exportFixtures';
 import { setUpTestServer } from '@wakala/dev/testing/setUpTestServer';
+
+const REPORT_QUERY_DURATION_MS = 100;
 
 const {
   db,
@@ -84,6 +87,17 @@ test('the date beside an Arabic name stays after it', async () => {
   assert.match(await downloadPdfText(fixture.client), /Towers [\p{Script=Arabic} ]+ 20 Jan 2027/u);
 });
 
+test('a name that ends in a stray joiner does not fail the report', async () => {
+  const fixture = await createBookingFixture({ role: 'agencyAdmin' });
+  await createConfirmedBooking(fixture, {
+    guests: [{ fullName: '\ufbc0\ufe2b\u200c', nationality: 'SA', type: 'adult' }],
+  });
+
+  const { status } = await downloadPdf(fixture.client);
+
+  assert.equal(status, 200);
+});
+
 test('a refund that staff have yet to set is shown as awaited', async () => {
   const fixture = await createBookingFixture({ role: 'agencyAdmin', cancellationPolicy: null });
   await cancelBooking(fixture, await createConfirmedBooking(fixture));
@@ -106,6 +120,22 @@ test('an empty report says so', async () => {
   const client = await createClientForRole('agencyAdmin');
 
   assert.match(await downloadPdfText(client), /No bookings match this report/);
+});
+
+test('a booking PDF does not wait for an earlier report', async () => {
+  const fixture = await createBookingFixture({ role: 'agencyAdmin' });
+  const { id } = await createConfirmedBooking(fixture);
+  await copyBooking(db, id, 2000);
+  const downloadBooking = () => fixture.client.get(`/bookings/${id}/pdf`);
+  await downloadBooking();
+  const completionOrder = [];
+
+  const report = downloadPdf(fixture.client).then(() => completionOrder.push('report'));
+  await setTimeout(REPORT_QUERY_DURATION_MS);
+  await downloadBooking().then(() => completionOrder.push('booking'));
+  await report;
+
+  assert.deepEqual(completionOrder, ['booking', 'report']);
 });
 
 test('a report of 5,001 bookings is refused', async () => {

@@ -8,8 +8,12 @@ import { exportBooking, exportReport, getReportSummary } from './service.js';
 const DOWNLOAD_IDLE_TIMEOUT_MS = 30_000;
 
 export default async function registerReportRoutes(server) {
-  const pdfRenderer = createPdfRenderer();
-  server.addHook('onClose', pdfRenderer.closePools);
+  // Two renderers, so that a booking PDF never waits for a report.
+  const { log } = server;
+  const bookingRenderer = createPdfRenderer({ templateName: 'booking', maxQueueSize: 100, log });
+  const reportRenderer = createPdfRenderer({ templateName: 'report', maxQueueSize: 8, log });
+  server.addHook('onClose', bookingRenderer.stopWorker);
+  server.addHook('onClose', reportRenderer.stopWorker);
 
   server.get(
     '/bookings/:id/pdf',
@@ -18,7 +22,7 @@ export default async function registerReportRoutes(server) {
       schema: { params: idParamsSchema, response: { 200: createFileResponse(['pdf']) } },
     },
     async ({ context, params }, reply) =>
-      sendFile(reply, await exportBooking(context, pdfRenderer, params.id)),
+      sendFile(reply, await exportBooking(context, bookingRenderer, params.id)),
   );
 
   server.get(
@@ -33,7 +37,7 @@ export default async function registerReportRoutes(server) {
       exposeHeadRoute: false,
     },
     async ({ context, query }, reply) => {
-      const file = await exportReport(context, pdfRenderer, query);
+      const file = await exportReport(context, reportRenderer, query);
       // Node closes the socket of a client that stops reading.
       reply.raw.setTimeout(DOWNLOAD_IDLE_TIMEOUT_MS);
       return sendFile(reply, file);

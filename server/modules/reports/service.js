@@ -24,12 +24,12 @@ async function renderReportPdf(context, pdfRenderer, filter) {
       `The filter matches more than ${MAX_PDF_REPORT_ROWS} bookings, the limit of format (pdf); use format=csv`,
     );
   }
-  return pdfRenderer.renderReport(context, { filter, rows });
+  return pdfRenderer.renderPdf(context, { filter, rows });
 }
 
 export async function exportBooking(context, pdfRenderer, bookingId) {
   const booking = await getBooking(context, bookingId);
-  const content = await pdfRenderer.renderBooking(context, booking);
+  const content = await pdfRenderer.renderPdf(context, booking);
   return { fileName: getBookingFileName(booking), format: 'pdf', content };
 }
 
