@@ -1,9 +1,12 @@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
+/** iOS can ignore a modal that is presented before the previous one has been dismissed. */
+const REPLACEMENT_DELAY_MS = 100;
+
 /**
- * Keeps at most one sheet open. Render `sheet`, and call `openSheet(Component, props)` to open one
- * or to replace the open one. The component also receives `openSheet` and `onClose`.
+ * Keeps at most one sheet open. Render `sheet`, and call `openSheet(Component, props)` to open one.
+ * The component also receives `onClose`, and an `openSheet` that replaces it with another.
  */
 export default function useSheet() {
   const [{ Component, props }, setState] = useState({});
@@ -13,8 +16,15 @@ export default function useSheet() {
     setState({ Component: NextComponent, props: nextProps });
   }
 
-  const sheet = Component && (
-    <Component {...props} openSheet={openSheet} onClose={() => setState({})} />
-  );
+  function closeSheet() {
+    setState({});
+  }
+
+  function replaceSheet(NextComponent, nextProps) {
+    closeSheet();
+    setTimeout(() => openSheet(NextComponent, nextProps), REPLACEMENT_DELAY_MS);
+  }
+
+  const sheet = Component && <Component {...props} openSheet={replaceSheet} onClose={closeSheet} />;
   return { sheet, openSheet };
 }

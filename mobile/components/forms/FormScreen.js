@@ -1,4 +1,5 @@
 import { useFormState } from 'react-hook-form';
+import useBlockBack from '../../hooks/useBlockBack';
 import Button from '../Button';
 import Footer from '../Footer';
 import Header from '../Header';
@@ -7,9 +8,13 @@ import ScrollContent from '../ScrollContent';
 import OfflineBanner from '../states/OfflineBanner';
 import DiscardGuard from './DiscardGuard';
 
-/** A screen that edits one form. `submission` comes from useSubmission. */
+/**
+ * A screen that edits one form. `submission` comes from useSubmission. Going back is blocked while
+ * it runs, so its `onSuccess` leaves with `replace` or `popTo`.
+ */
 export default function FormScreen({ title, subtitle, form, submission, submitLabel, children }) {
   const { isDirty } = useFormState({ control: form.control });
+  useBlockBack(submission.isSubmitting);
   return (
     <Screen>
       <Header title={title} subtitle={subtitle} />

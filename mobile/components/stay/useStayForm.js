@@ -7,6 +7,7 @@ import { Keyboard } from 'react-native';
 import useCurrentUser from '../../hooks/useCurrentUser';
 import useSchemaForm from '../../hooks/useSchemaForm';
 import useToast from '../../hooks/useToast';
+import { addFieldRules } from '../../utils/fieldRules';
 
 function findErrors(stay, { roomTypes, businessDate }) {
   const roomType = roomTypes.find(({ id }) => id === stay.roomTypeId);
@@ -28,15 +29,10 @@ function findErrors(stay, { roomTypes, businessDate }) {
 export default function useStayForm({ roomTypes, initialStay, findExtraErrors, onSubmit }) {
   const { businessDate } = useCurrentUser();
   const toast = useToast();
-  const schema = bookingInputSchema.superRefine((stay, context) => {
-    const fieldErrors = {
-      ...findErrors(stay, { roomTypes, businessDate }),
-      ...findExtraErrors?.(stay),
-    };
-    for (const [name, message] of Object.entries(fieldErrors)) {
-      context.addIssue({ code: 'custom', path: [name], message });
-    }
-  });
+  const schema = addFieldRules(bookingInputSchema, (stay) => ({
+    ...findErrors(stay, { roomTypes, businessDate }),
+    ...findExtraErrors?.(stay),
+  }));
   const form = useSchemaForm(schema, initialStay);
 
   // These two fields decide whether the dates and the guests are valid.

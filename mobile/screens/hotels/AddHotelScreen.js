@@ -10,8 +10,7 @@ export default function AddHotelScreen({ navigation }) {
   const [createHotel] = useCreateHotelMutation();
 
   function openHotel(hotel) {
-    // The user can leave this screen while the request is running.
-    if (navigation.isFocused()) navigation.replace('HotelDetail', { hotelId: hotel.id });
+    navigation.replace('HotelDetail', { hotelId: hotel.id });
   }
 
   const { form, submission } = useCreateForm({

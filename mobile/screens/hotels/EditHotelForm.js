@@ -15,8 +15,7 @@ export default function EditHotelForm({ hotel }) {
   const [updateHotel] = useUpdateHotelMutation();
 
   function closeScreen() {
-    // The user can leave this screen while the request is running.
-    if (navigation.isFocused()) navigation.goBack();
+    navigation.popTo('HotelDetail', { hotelId: hotel.id });
   }
 
   const { form, submission } = useUpdateForm({
