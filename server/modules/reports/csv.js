@@ -4,7 +4,8 @@ import { CURRENCY } from '@wakala/domain/money';
 import { stringify } from 'csv-stringify/sync';
 import { findReportRows } from './queries.js';
 
-const BATCH_SIZE = 1000;
+/** Larger batches outlive the young generation, and block other requests for longer. */
+const BATCH_SIZE = 250;
 
 const HEADERS_BY_FIELD = {
   reference: 'Reference',
