@@ -2,7 +2,7 @@ import { getBusinessDate } from '@wakala/domain/businessDate';
 import { formatDate, formatTimeZone } from '@wakala/domain/dates';
 import { isolateText } from '@wakala/domain/text';
 
-/** Invisible characters can make Typst panic. A joiner between letters is spelling, so it stays. */
+/** Invisible characters can make Typst panic. Joiners between letters stay: Persian needs them. */
 const INVISIBLE_CHARACTER_PATTERN =
   /(?!(?<=\p{L}\p{M}*)\p{Join_Control}\p{L})\p{Default_Ignorable_Code_Point}/gu;
 const LONG_WORD_PATTERN = /\S{17,}/gu;

@@ -7,7 +7,7 @@ const RETRY_AFTER_SECONDS = 5;
 
 /**
  * Renders `templates/<templateName>.typ`, one document at a time, in a child process that starts on
- * demand. A thread would not do: a panic in Typst aborts its whole process. `renderPdf` rejects
+ * demand. It is not a thread, because a panic in Typst aborts the process. `renderPdf` rejects
  * with SERVICE_UNAVAILABLE while `maxQueueSize` documents are waiting.
  */
 export function createPdfRenderer({ templateName, maxQueueSize, log }) {
