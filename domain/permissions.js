@@ -16,6 +16,7 @@ export const ROLES_BY_PERMISSION = {
   editCatalog: ['staffAdmin', 'reservations'],
   viewNetRates: STAFF_ROLES,
   viewAgency: ROLES,
+  viewOwnAgency: AGENCY_ROLES,
   viewAllAgencies: STAFF_ROLES,
   editAgencies: ['staffAdmin'],
   viewWalletTransactions: [...STAFF_ROLES, 'agencyAdmin'],

@@ -11,6 +11,7 @@ for (const [permission, expectedRoles] of Object.entries({
   editCatalog: ['staffAdmin', 'reservations'],
   viewNetRates: ['staffAdmin', 'reservations', 'finance'],
   editAgencies: ['staffAdmin'],
+  viewOwnAgency: ['agencyAdmin', 'agencyAgent'],
   viewAllAgencies: ['staffAdmin', 'reservations', 'finance'],
   viewWalletTransactions: ['staffAdmin', 'reservations', 'finance', 'agencyAdmin'],
   postWalletTransactions: ['finance'],

@@ -13,7 +13,7 @@ import useCurrentUser from '../hooks/useCurrentUser';
 import SignInScreen from '../screens/auth/SignInScreen';
 import { useGetCurrentUserQuery } from '../services/api/authApi';
 import { selectUnansweredDraftId } from '../store/bookingDraftsSlice';
-import { PUBLIC_SCREENS, SCREENS } from './routes';
+import { PUBLIC_SCREENS, SCREENS } from './screens';
 import TabNavigator from './TabNavigator';
 import useIncomingLinks from './useIncomingLinks';
 

@@ -1,11 +1,12 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { hasPermission } from '@wakala/domain/permissions';
 import { BlurView } from 'expo-blur';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Icon from '../components/Icon';
 import { colors, spacing, typography } from '../constants/theme';
 import useCurrentUser from '../hooks/useCurrentUser';
-import { TABS } from './routes';
+import { TABS } from './tabs';
 
 const TAB_BAR_HEIGHT = 56;
 const Tab = createBottomTabNavigator();
@@ -47,7 +48,7 @@ export default function TabNavigator() {
   };
   return (
     <Tab.Navigator screenOptions={screenOptions}>
-      {TABS.filter((tab) => tab.isVisible(user)).map((tab) => (
+      {TABS.filter((tab) => hasPermission(user, tab.permission)).map((tab) => (
         <Tab.Screen
           key={tab.name}
           name={tab.name}

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import ChangeList from '../../components/ChangeList';
 import ListSegment from '../../components/ListSegment';
 import PagedList from '../../components/PagedList';
 import { sizes } from '../../constants/theme';
@@ -14,9 +13,7 @@ import ActivityRow from './ActivityRow';
 function renderEvent(event, index, events) {
   return (
     <ListSegment items={events} index={index} getGroupTitle={({ at }) => formatDay(at)}>
-      <ActivityRow event={event} timeText={formatTime(event.at)}>
-        <ChangeList changes={event.changes} />
-      </ActivityRow>
+      <ActivityRow event={event} timeText={formatTime(event.at)} />
     </ListSegment>
   );
 }

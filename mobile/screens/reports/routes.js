@@ -1,4 +1,0 @@
-import ReportsScreen from './ReportsScreen';
-
-export const tabs = [];
-export const screens = [{ name: 'Reports', component: ReportsScreen, permission: 'exportReports' }];

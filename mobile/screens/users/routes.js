@@ -1,4 +1,0 @@
-import UsersScreen from './UsersScreen';
-
-export const tabs = [];
-export const screens = [{ name: 'Users', component: UsersScreen, permission: 'viewUsers' }];
