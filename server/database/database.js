@@ -2,6 +2,7 @@ import { camelCase } from 'change-case';
 import pg from 'pg';
 import { DatabaseUnavailableError } from '../errors.js';
 import { hashText } from '../tokens.js';
+import { memoizeFunction } from './memoize.js';
 
 /** Without it, a connection whose peer vanished would occupy the pool until TCP gives up. */
 const QUERY_TIMEOUT_MS = 30_000;
@@ -28,14 +29,6 @@ function tryRollback(transaction) {
     () => true,
     () => false,
   );
-}
-
-function memoizeFunction(computeValue) {
-  const cache = new Map();
-  return (key) => {
-    if (!cache.has(key)) cache.set(key, computeValue(key));
-    return cache.get(key);
-  };
 }
 
 /**

@@ -1,22 +1,25 @@
 import { snakeCase } from 'change-case';
 import pg from 'pg';
 import sql, { join, raw } from 'sql-template-tag';
+import { memoizeFunction } from './memoize.js';
 
-function quoteIdentifier(name) {
-  return raw(pg.escapeIdentifier(snakeCase(name)));
-}
+const quoteIdentifier = memoizeFunction((name) => raw(pg.escapeIdentifier(snakeCase(name))));
 
 function getDefinedEntries(values) {
   return Object.entries(values).filter(([, value]) => value !== undefined);
 }
 
+/** An INSERT of the defined camelCase properties of `values`. */
+export function buildInsertSql(tableName, values) {
+  const entries = getDefinedEntries(values);
+  return sql`
+    INSERT INTO ${quoteIdentifier(tableName)} (${join(entries.map(([name]) => quoteIdentifier(name)))})
+    VALUES (${join(entries.map(([, value]) => value))})`;
+}
+
 /** Inserts the defined camelCase properties of `values`, and returns the row. */
 export function insertRow(db, tableName, values) {
-  const entries = getDefinedEntries(values);
-  return db.queryRow(sql`
-    INSERT INTO ${quoteIdentifier(tableName)} (${join(entries.map(([name]) => quoteIdentifier(name)))})
-    VALUES (${join(entries.map(([, value]) => value))})
-    RETURNING *`);
+  return db.queryRow(sql`${buildInsertSql(tableName, values)} RETURNING *`);
 }
 
 /** Sets the defined camelCase properties of `values`. Returns the row, or undefined if none has `id`. */

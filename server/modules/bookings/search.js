@@ -9,9 +9,9 @@ const REFERENCE_PREFIX_PATTERN = /^bk [\d ]+$/;
  * Builds `bookings.search_text`. Every word follows a space, for prefix matching, and a line break
  * separates the names, so that no query matches across two of them.
  */
-export function buildSearchText(reference, guests) {
-  const terms = [reference, ...guests.map((guest) => guest.fullName)];
-  return terms.map((term) => ` ${normalizeSearchText(term)}`).join('\n');
+export function buildSearchTextSql(reference, guests) {
+  const names = guests.map((guest) => `\n ${normalizeSearchText(guest.fullName)}`).join('');
+  return sql`' ' || translate(${reference}, 'BK-', 'bk ') || ${names}`;
 }
 
 /** Returns `{ range, predicate }`, as described in listQuery.js. */

@@ -2,14 +2,14 @@ import { ZERO_AMOUNT } from '@wakala/domain/money';
 import { getSelectedAddOns } from '@wakala/domain/pricing';
 import { findLeadGuest } from '@wakala/domain/stay';
 import sql from 'sql-template-tag';
-import { insertRow, updateRow } from '../../database/statements.js';
-import { buildSearchText } from './search.js';
+import { buildInsertSql, updateRow } from '../../database/statements.js';
+import { buildSearchTextSql } from './search.js';
 
-async function allocateReference(db, businessDate) {
-  const { bookingNumber } = await db.queryRow(
-    sql`SELECT allocate_booking_number(${businessDate}) AS booking_number`,
-  );
-  return `BK-${businessDate.slice(2).replaceAll('-', '')}-${bookingNumber.padStart(4, '0')}`;
+/** A query for the next `reference` of the date. Its number has at least 4 digits. */
+function buildReferenceSql(businessDate) {
+  const prefix = `BK-${businessDate.slice(2).replaceAll('-', '')}-`;
+  return sql`
+    SELECT ${prefix} || to_char(allocate_booking_number(${businessDate}), 'FM999999990000') AS reference`;
 }
 
 /** The columns that snapshot a BookingInput and its Quote. */
@@ -32,29 +32,35 @@ function buildSnapshotColumns({ reference, status, input, quote }) {
     freeCancellationDeadline: quote.freeCancellationDeadline,
     leadGuestName: findLeadGuest(input.guests).fullName,
     guestCount: input.guests.length,
-    searchText: buildSearchText(reference, input.guests),
+    searchText: buildSearchTextSql(reference, input.guests),
   };
 }
 
-function insertGuestsAndAddOns(db, bookingId, { input, quote }) {
+/** Runs `bookingStatement`, inserts the children of the booking that it returns, and returns that row. */
+function insertGuestsAndAddOns(db, bookingStatement, { input, quote }) {
   const guests = input.guests.map((guest, position) => ({ ...guest, position }));
-  return db.queryRows(sql`
-    WITH inserted_guests AS (
+  const lines = getSelectedAddOns(quote.addOns);
+  return db.queryRow(sql`
+    WITH booking AS (${bookingStatement}),
+    inserted_guests AS (
       INSERT INTO guests (booking_id, position, full_name, nationality, type)
-      SELECT ${bookingId}, * FROM json_to_recordset(${JSON.stringify(guests)})
+      SELECT booking.id, guest.* FROM booking, json_to_recordset(${JSON.stringify(guests)})
         AS guest (position integer, "fullName" text, nationality text, type text)
+    ),
+    inserted_add_ons AS (
+      INSERT INTO booking_add_ons (booking_id, add_on_id, name_snapshot, unit_price_snapshot,
+        unit_basis, stay_units, quantity, line_total)
+      SELECT booking.id, line.* FROM booking, json_to_recordset(${JSON.stringify(lines)})
+        AS line ("addOnId" bigint, name text, "unitPrice" numeric, "unitBasis" unit_basis,
+          "stayUnits" integer, quantity integer, "lineTotal" numeric)
     )
-    INSERT INTO booking_add_ons (booking_id, add_on_id, name_snapshot, unit_price_snapshot,
-      unit_basis, stay_units, quantity, line_total)
-    SELECT ${bookingId}, * FROM json_to_recordset(${JSON.stringify(getSelectedAddOns(quote.addOns))})
-      AS line ("addOnId" bigint, name text, "unitPrice" numeric, "unitBasis" unit_basis,
-        "stayUnits" integer, quantity integer, "lineTotal" numeric)`);
+    SELECT * FROM booking`);
 }
 
-/** Inserts a booking with its guests and add-on lines, and returns its row. */
-export async function insertBooking({ db, user, now, businessDate }, { status, input, quote }) {
-  const reference = await allocateReference(db, businessDate);
-  const booking = await insertRow(db, 'bookings', {
+/** Inserts a booking with its guests and add-on lines, in one round trip. */
+export function insertBooking({ db, user, now, businessDate }, { status, input, quote }) {
+  const reference = sql`(SELECT reference FROM allocation)`;
+  const columns = {
     ...buildSnapshotColumns({ reference, status, input, quote }),
     reference,
     agencyId: quote.agencyId,
@@ -63,9 +69,12 @@ export async function insertBooking({ db, user, now, businessDate }, { status, i
     createdOn: businessDate,
     createdAt: now,
     updatedAt: now,
-  });
-  await insertGuestsAndAddOns(db, booking.id, { input, quote });
-  return booking;
+  };
+  const statement = sql`
+    WITH allocation AS (${buildReferenceSql(businessDate)})
+    ${buildInsertSql('bookings', columns)}
+    RETURNING id, agency_id, reference, grand_total`;
+  return insertGuestsAndAddOns(db, statement, { input, quote });
 }
 
 /** Sets `columns` on a locked booking, increments its version, and returns its row. */
@@ -83,7 +92,7 @@ export async function replaceBookingSnapshot(context, lockedBooking, { status, i
   await context.db.queryRows(sql`
     WITH deleted_guests AS (DELETE FROM guests WHERE booking_id = ${id})
     DELETE FROM booking_add_ons WHERE booking_id = ${id}`);
-  await insertGuestsAndAddOns(context.db, id, { input, quote });
+  await insertGuestsAndAddOns(context.db, sql`SELECT ${id}::bigint AS id`, { input, quote });
   return updateBooking(
     context,
     lockedBooking,
