@@ -52,7 +52,10 @@ export default [
       'react-hooks/exhaustive-deps': 'error',
     },
   },
-  { files: ['dev/preview/**', 'e2e/**'], languageOptions: { globals: globals.browser } },
+  {
+    files: ['dev/preview/**', 'e2e/**', 'bench/app/**'],
+    languageOptions: { globals: globals.browser },
+  },
   {
     files: ['mobile/**/*.test.js', 'mobile/testing/**'],
     languageOptions: { globals: { ...globals.jest, testServer: 'readonly' } },

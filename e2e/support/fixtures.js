@@ -1,12 +1,9 @@
-import { once } from 'node:events';
-import { createServer } from 'node:http';
 import { fileURLToPath } from 'node:url';
 import { test as baseTest, expect } from '@playwright/test';
 import { DEFAULT_TEST_TIME } from '@wakala/dev/testing/testClock';
 import { startTestServer } from '@wakala/dev/testing/testServer';
-import sirv from 'sirv';
 import { createAppDriver } from './appDriver.js';
-import { PREVIEW_BUILD_DIRECTORY } from './buildPreview.js';
+import { servePreview } from './servePreview.js';
 
 const ANIMATION_DURATION_MS = 400;
 
@@ -19,10 +16,9 @@ export const test = baseTest.extend({
   // Playwright requires the first parameter of a fixture to be a destructuring pattern.
   // eslint-disable-next-line no-empty-pattern
   async baseURL({}, use) {
-    const server = createServer(sirv(PREVIEW_BUILD_DIRECTORY, { single: true, dotfiles: true }));
-    await once(server.listen(0, '127.0.0.1'), 'listening');
-    await use(`http://127.0.0.1:${server.address().port}`);
-    server.close();
+    const { previewUrl, stopPreview } = await servePreview();
+    await use(previewUrl);
+    stopPreview();
   },
 
   /** The real API on an empty database, with its fixture functions. */
