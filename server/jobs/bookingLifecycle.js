@@ -4,25 +4,24 @@ import { BATCH_SIZE, runBatches } from './batches.js';
 // Each batch is one statement that skips locked rows, so any number of processes can run these
 // jobs at once. Neither job moves money, so neither locks an agency.
 
-/** Without the ORDER BY, PostgreSQL expects many matches and scans the table instead of the index. */
-function buildStatusUpdate({ now, businessDate }, { status, dateColumn, newStatus }) {
+/** Without the ORDER BY, PostgreSQL expects many matches and scans the table instead of an index. */
+function buildStatusUpdate({ condition, newStatus, now }) {
   return sql`
     UPDATE bookings SET status = ${newStatus}, version = version + 1, updated_at = ${now}
     WHERE id = ANY (ARRAY(
-      SELECT id FROM bookings WHERE status = ${status} AND ${dateColumn} < ${businessDate}
-      ORDER BY ${dateColumn} LIMIT ${BATCH_SIZE} FOR NO KEY UPDATE SKIP LOCKED
+      SELECT id FROM bookings WHERE ${condition}
+      ORDER BY created_on LIMIT ${BATCH_SIZE} FOR NO KEY UPDATE SKIP LOCKED
     ))
     RETURNING id, agency_id, reference`;
 }
 
 /** Completes the confirmed bookings whose check-out date has passed. */
-export function completePastStays(context) {
-  const { db, now } = context;
-  const transition = { status: 'confirmed', dateColumn: sql`check_out`, newStatus: 'completed' };
+export function completePastStays({ db, now, businessDate }) {
+  const condition = sql`status = 'confirmed' AND check_out < ${businessDate}`;
   return runBatches(
     db,
     sql`
-      WITH completed AS (${buildStatusUpdate(context, transition)})
+      WITH completed AS (${buildStatusUpdate({ condition, newStatus: 'completed', now })})
       INSERT INTO activity_events (agency_id, type, ref_id, summary, at)
       SELECT agency_id, 'booking.completed', id, 'Stay completed for ' || reference, ${now}
       FROM completed
@@ -31,13 +30,12 @@ export function completePastStays(context) {
 }
 
 /** Cancels the pending bookings whose check-in date has passed. */
-export function expirePendingBookings(context) {
-  const { db, now } = context;
-  const transition = { status: 'pending', dateColumn: sql`check_in`, newStatus: 'cancelled' };
+export function expirePendingBookings({ db, now, businessDate }) {
+  const condition = sql`status = 'pending' AND check_in < ${businessDate}`;
   return runBatches(
     db,
     sql`
-      WITH expired AS (${buildStatusUpdate(context, transition)}),
+      WITH expired AS (${buildStatusUpdate({ condition, newStatus: 'cancelled', now })}),
       cancellation AS (
         INSERT INTO cancellations
           (booking_id, reason, is_debited, penalty, refund_estimate, refund_amount, at)

@@ -172,12 +172,11 @@ CREATE TABLE bookings (
 );
 CREATE INDEX bookings_created_index ON bookings (created_on, id, status)
   INCLUDE (agency_id, charged_amount);
-CREATE INDEX bookings_agency_index ON bookings (agency_id, created_on, id, status)
-  INCLUDE (charged_amount);
+CREATE INDEX bookings_agency_index ON bookings (agency_id, created_on, id)
+  INCLUDE (status, charged_amount);
+CREATE INDEX bookings_agency_status_index ON bookings (agency_id, status, created_on, id);
 CREATE INDEX bookings_status_index ON bookings (status, created_on, id);
 CREATE INDEX bookings_check_in_index ON bookings (check_in, status, agency_id, created_on);
-CREATE INDEX bookings_pending_index ON bookings (check_in) WHERE status = 'pending';
-CREATE INDEX bookings_confirmed_index ON bookings (check_out) WHERE status = 'confirmed';
 CREATE INDEX bookings_search_index ON bookings USING gin (search_text gin_trgm_ops);
 
 CREATE TABLE guests (

@@ -82,7 +82,9 @@ export async function findBookingPage(db, { cursor, limit, ...filter }) {
   if (cursor) {
     ranges.push(sql`(created_on, id) < (SELECT created_on, id FROM bookings WHERE id = ${cursor})`);
   }
+  if (predicates.length === 0) {
+    return queryBookingPage(db, sql`bookings WHERE ${joinConditions(ranges)}`, limit);
+  }
   const page = await scanNewestBookings(db, { ranges, predicates, limit });
-  const isComplete = page.nextCursor !== null || predicates.length === 0;
-  return isComplete ? page : sortAllMatches(db, { ranges, predicates, limit });
+  return page.nextCursor ? page : sortAllMatches(db, { ranges, predicates, limit });
 }
