@@ -27,7 +27,7 @@ import {
 export const totalSchema = createAmountSchema({ max: MAX_TOTAL });
 export const versionSchema = z.int32().min(1);
 
-export const guestSchema = z.object({
+const guestSchema = z.object({
   fullName: createNameSchema('Enter the guest’s full name'),
   nationality: z
     .string('Choose a nationality')

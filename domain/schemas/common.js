@@ -46,7 +46,7 @@ export function createNameSchema(requiredMessage) {
     .refine((text) => normalizeSearchText(text) !== '', requiredMessage);
 }
 
-/** Accepts an amount or percentage as typed, and outputs a decimal string with 2 decimals. */
+/** Accepts an amount as typed, and outputs a decimal string with 2 decimals. */
 export function createAmountSchema({ min = ZERO_AMOUNT, max }) {
   return z
     .string('Enter an amount')
@@ -58,6 +58,15 @@ export function createAmountSchema({ min = ZERO_AMOUNT, max }) {
     })
     .refine((amount) => compareAmounts(amount, min) >= 0, `Enter at least ${formatAmount(min)}`)
     .refine((amount) => compareAmounts(amount, max) <= 0, `Enter at most ${formatAmount(max)}`);
+}
+
+export function createPercentSchema(max) {
+  const message = 'Enter a percentage';
+  return z
+    .string(message)
+    .overwrite((text) => text.trim().replace(/[%٪]$/, ''))
+    .min(1, { error: message, abort: true })
+    .pipe(createAmountSchema({ max }));
 }
 
 function parseIntegerText(value) {
@@ -84,7 +93,7 @@ export const emailSchema = createTextSchema(254, 'Enter an email address')
 
 export const cancellationPolicySchema = z.object({
   freeUntilDaysBefore: createIntegerSchema({ min: 0, max: MAX_FREE_CANCELLATION_DAYS }),
-  penaltyPercent: createAmountSchema({ max: '100.00' }),
+  penaltyPercent: createPercentSchema('100.00'),
 });
 
 export const idParamsSchema = z.object({ id: idSchema });

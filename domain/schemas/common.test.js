@@ -128,3 +128,12 @@ for (const [description, { schema, accepted, refused }] of Object.entries(SCHEMA
     }
   });
 }
+
+test('a percentage can be typed with its sign', () => {
+  const policy = cancellationPolicySchema.parse({
+    freeUntilDaysBefore: 7,
+    penaltyPercent: '12,5 %',
+  });
+
+  assert.equal(policy.penaltyPercent, '12.50');
+});

@@ -32,7 +32,7 @@ export const hotelDetailQuerySchema = z.object({
   checkIn: dateSchema.optional(),
 });
 
-export const hotelSchema = z.object({
+const hotelSchema = z.object({
   name: createNameSchema('Enter the hotel’s name'),
   city: createNameSchema('Enter the city'),
   stars: z.literal(STAR_RATINGS, 'Choose from 1 to 5 stars'),

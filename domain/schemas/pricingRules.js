@@ -3,6 +3,7 @@ import { MAX_MARKUP_PERCENT, MAX_PRICE } from '../limits.js';
 import { PRICING_RULE_TYPES } from '../pricing.js';
 import {
   createAmountSchema,
+  createPercentSchema,
   createDateSchema,
   createIdSchema,
   idSchema,
@@ -11,7 +12,7 @@ import {
 
 const TYPE_MESSAGE = 'Choose a percentage or a fixed amount';
 
-export const markupPercentSchema = createAmountSchema({ max: MAX_MARKUP_PERCENT });
+export const markupPercentSchema = createPercentSchema(MAX_MARKUP_PERCENT);
 
 const ruleFieldsSchema = z.object({
   agencyId: createIdSchema('Choose an agency'),

@@ -16,7 +16,7 @@ export const topUpSchema = z.object({
   note: noteSchema.default(''),
 });
 
-export const adjustmentSchema = z.object({
+const adjustmentSchema = z.object({
   type: z.literal('adjustment'),
   amount: createAmountSchema({
     min: negateAmount(MAX_WALLET_AMOUNT),

@@ -69,7 +69,7 @@ test('a new agency needs a markup', async () => {
 
   await pressButton('Save agency');
 
-  expect(await screen.findByText('Enter an amount')).toBeOnTheScreen();
+  expect(await screen.findByText('Enter a percentage')).toBeOnTheScreen();
   expect(network.countRequests('POST /agencies')).toBe(0);
 });
 
