@@ -26,5 +26,6 @@ export default defineConfig({
     { name: 'journeys', testDir: 'journeys', use: LARGE_PHONE },
     { name: '390x844', testDir: 'screenshots', use: LARGE_PHONE },
     { name: '360x640', testDir: 'screenshots', use: SMALL_PHONE },
+    { name: 'large-text', testDir: 'screenshots', use: { ...SMALL_PHONE, fontScale: 1.3 } },
   ],
 });

@@ -7,10 +7,26 @@ import { servePreview } from './servePreview.js';
 
 const ANIMATION_DURATION_MS = 400;
 
+const FONT_SIZES = [12, 14, 16, 18, 24, 32];
+const LINE_HEIGHTS = [16, 20, 22, 24, 30, 38];
+
+/** Imitates the system's text size, by overriding the inline styles of the theme's typography. */
+function buildFontScaleCss(fontScale) {
+  const buildRules = (property, values) =>
+    values.map(
+      (value) =>
+        `[style*="${property}: ${value}px"]:not([style*="MaterialDesignIcons"]) { ${property}: ${value * fontScale}px !important; }`,
+    );
+  return [...buildRules('font-size', FONT_SIZES), ...buildRules('line-height', LINE_HEIGHTS)].join(
+    '\n',
+  );
+}
+
 export { expect };
 
 export const test = baseTest.extend({
   safeAreaInsets: [{}, { option: true }],
+  fontScale: [1, { option: true }],
   serverEnvironment: [{}, { option: true }],
 
   // Playwright requires the first parameter of a fixture to be a destructuring pattern.
@@ -41,9 +57,10 @@ export const test = baseTest.extend({
     expect(pageErrors).toEqual([]);
   },
 
-  /** Saves output/<viewport>/<name>.png. */
-  async captureScreen({ page }, use, testInfo) {
+  /** Saves output/<project>/<name>.png. */
+  async captureScreen({ page, fontScale }, use, testInfo) {
     await use(async (name) => {
+      await page.addStyleTag({ content: buildFontScaleCss(fontScale) });
       await page.waitForTimeout(ANIMATION_DURATION_MS);
       const path = fileURLToPath(
         new URL(`../output/${testInfo.project.name}/${name}.png`, import.meta.url),
