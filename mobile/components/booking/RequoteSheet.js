@@ -24,17 +24,31 @@ export default function RequoteSheet({
   const isPolicyOnly = hasPolicyChanged && changedLines.length === 0;
   const hasTotalChanged = previousQuote.grandTotal !== quote.grandTotal;
 
+  // The total is pinned, so that it is in view whenever the accept button is.
   const footer = (
-    <Row gap="md">
-      <Button variant="secondary" label="Go back" onPress={onClose} />
-      <Button
-        label={acceptLabel}
-        shouldGrow
-        isOnlineOnly
-        isDisabled={!canAccept}
-        onPress={onAccept}
-      />
-    </Row>
+    <>
+      <Divider />
+      {hasTotalChanged && (
+        <AmountRow
+          label="Previous total"
+          amount={previousQuote.grandTotal}
+          isMuted
+          style={styles.previousTotal}
+        />
+      )}
+      <TotalRow label={hasTotalChanged ? 'New total' : 'Total'} amount={quote.grandTotal} />
+      {children}
+      <Row gap="md">
+        <Button variant="secondary" label="Go back" onPress={onClose} />
+        <Button
+          label={acceptLabel}
+          shouldGrow
+          isOnlineOnly
+          isDisabled={!canAccept}
+          onPress={onAccept}
+        />
+      </Row>
+    </>
   );
 
   return (
@@ -64,17 +78,6 @@ export default function RequoteSheet({
           message={`${describePolicy(quote.cancellationPolicy)}\n\nBefore: ${describePolicy(previousQuote.cancellationPolicy)}`}
         />
       )}
-      <Divider />
-      {hasTotalChanged && (
-        <AmountRow
-          label="Previous total"
-          amount={previousQuote.grandTotal}
-          isMuted
-          style={styles.previousTotal}
-        />
-      )}
-      <TotalRow label={hasTotalChanged ? 'New total' : 'Total'} amount={quote.grandTotal} />
-      {children}
     </BottomSheet>
   );
 }

@@ -58,8 +58,8 @@ export default function GuestEditor({
           )
         }
       />
-      <Row gap="md" align="flex-start">
-        <Column shouldGrow>
+      <Row gap="md" align="flex-start" canWrap>
+        <Column style={styles.nationality}>
           <PressableField
             label="Nationality"
             valueText={guest.nationality && getCountryName(guest.nationality)}
@@ -88,5 +88,6 @@ export default function GuestEditor({
 }
 
 const styles = StyleSheet.create({
+  nationality: { flexGrow: 1, flexBasis: 136 },
   guestType: { minHeight: sizes.field, justifyContent: 'center' },
 });

@@ -9,13 +9,10 @@ import {
 } from '@wakala/domain/money';
 import Badge from '../../components/Badge';
 import Column from '../../components/Column';
-import Money from '../../components/Money';
+import HeadlineAmount from '../../components/HeadlineAmount';
 import Row from '../../components/Row';
 import Text from '../../components/Text';
 import usePermission from '../../hooks/usePermission';
-
-/** At this scale, an eight-digit amount still fits on one line of a 360-point screen. */
-const MAX_AMOUNT_FONT_SCALE = 1.1;
 
 const TRENDS_BY_SIGN = {
   [-1]: { icon: 'trending-down', tone: 'danger', description: 'Down' },
@@ -48,12 +45,7 @@ export default function RevenueSummary({ dashboard }) {
         </Text>
         {trend && <Badge icon={trend.icon} tone={trend.tone} label={trend.label} />}
       </Row>
-      <Money
-        hasCurrency
-        amount={revenue}
-        variant="display"
-        maxFontSizeMultiplier={MAX_AMOUNT_FONT_SCALE}
-      />
+      <HeadlineAmount amount={revenue} />
       <Text variant="caption" color="textMuted">
         {comparison}
       </Text>

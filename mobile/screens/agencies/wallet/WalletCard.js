@@ -1,15 +1,13 @@
-import { formatAmount, isNegativeAmount, isPositiveAmount } from '@wakala/domain/money';
+import { isNegativeAmount, isPositiveAmount } from '@wakala/domain/money';
 import { calculateAvailableFunds } from '@wakala/domain/wallet';
 import { StyleSheet } from 'react-native';
 import Card from '../../../components/Card';
 import Column from '../../../components/Column';
+import HeadlineAmount from '../../../components/HeadlineAmount';
 import Money from '../../../components/Money';
 import Row from '../../../components/Row';
 import Text from '../../../components/Text';
 import AgencyStatusBadge from '../AgencyStatusBadge';
-
-/** A longer balance would not fit a small phone in the display size at 130% text size. */
-const MAX_DISPLAY_LENGTH = '−999,999.99'.length;
 
 function Figure({ label, ...moneyProps }) {
   return (
@@ -36,11 +34,9 @@ export default function WalletCard({ agency, children }) {
           </Text>
           <AgencyStatusBadge status={status} />
         </Row>
-        <Money
+        <HeadlineAmount
           testID="wallet-balance"
           amount={walletBalance}
-          hasCurrency
-          variant={formatAmount(walletBalance).length > MAX_DISPLAY_LENGTH ? 'title' : 'display'}
           color={isNegativeAmount(walletBalance) ? 'danger' : 'text'}
         />
       </Column>
