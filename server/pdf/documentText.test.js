@@ -6,6 +6,9 @@ for (const [description, text, expectedText] of [
   ['joins lines', 'Ajyad\nStreet', 'Ajyad Street'],
   ['removes a soft hyphen and a trailing joiner', 'Yu\u00adsuf\u200d', 'Yusuf'],
   ['keeps the non-joiner of a Persian name', 'علی\u200cرضا', 'علی\u200cرضا'],
+  ['keeps the vowels of Arabic and Bengali', 'مُحَمَّد রহমান', 'مُحَمَّد রহমান'],
+  ['removes a Telugu vowel from an Arabic letter', 'ر\u0c48', 'ر'],
+  ['removes a skin tone from punctuation', 'ر|\u{1f3ff}', 'ر|'],
   ['lets a word of 17 letters wrap', 'Venkatanarasimhan', 'Venkatan\u200barasimha\u200bn'],
 ]) {
   test(`formatUserText ${description}`, () => {
