@@ -12,10 +12,11 @@ import { createTestClock } from './testClock.js';
 
 /**
  * Starts the real API on a loopback port, with its own empty database and a test clock. The result
- * also holds every fixture function. `environment` overrides the server's settings.
+ * also holds every fixture function. `environment` overrides the server's settings, and
+ * `database`, from createTemporaryDatabase, replaces the empty one.
  */
-export async function startTestServer(environment = {}) {
-  const { databaseName, databaseUrl } = await createTemporaryDatabase();
+export async function startTestServer(environment = {}, database) {
+  const { databaseName, databaseUrl } = database ?? (await createTemporaryDatabase());
   await migrateDatabase(databaseUrl);
   const config = readConfig({
     DATABASE_URL: databaseUrl,

@@ -20,7 +20,9 @@ const styles = StyleSheet.create({
   chip: {
     minHeight: 36,
     justifyContent: 'center',
-    paddingHorizontal: spacing.lg,
+    minWidth: sizes.touchTarget,
+    alignItems: 'center',
+    paddingHorizontal: spacing.md,
     borderWidth: 1,
     borderColor: colors.divider,
     borderRadius: radius.pill,

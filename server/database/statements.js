@@ -58,7 +58,7 @@ export function formatTimestampSql(expression) {
 }
 
 /** Builds a page from up to `limit + 1` rows. The extra row shows that another page exists. */
-export function createPage(rows, limit) {
+function createPage(rows, limit) {
   const items = rows.slice(0, limit);
   return { items, nextCursor: rows.length > limit ? items.at(-1).id : null };
 }
