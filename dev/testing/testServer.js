@@ -10,6 +10,9 @@ import { copyBooking, extractPdfText } from './exportFixtures.js';
 import { createRecordFixtures } from './recordFixtures.js';
 import { createTestClock } from './testClock.js';
 
+/** A download that a test left unread would otherwise keep the server open. */
+const CLOSE_TIMEOUT_MS = 300;
+
 /**
  * Starts the real API on a loopback port, with its own empty database and a test clock. The result
  * also holds every fixture function. `environment` overrides the server's settings, and
@@ -34,9 +37,9 @@ export async function startTestServer(environment = {}, database) {
   config.publicUrl = environment.PUBLIC_URL ?? baseUrl;
 
   async function stopServer() {
-    const serverClosed = server.close();
-    server.server.closeAllConnections();
-    await serverClosed;
+    const timer = setTimeout(() => server.server.closeAllConnections(), CLOSE_TIMEOUT_MS);
+    await server.close();
+    clearTimeout(timer);
     await pool.end();
     await dropDatabase(databaseName);
   }

@@ -41,6 +41,8 @@ export default function TextBox({
             accessibilityHint={error}
             onFocus={() => setIsFocused(true)}
             onBlur={finishEditing}
+            // The preview reads only this older form of `submitBehavior`.
+            blurOnSubmit={inputProps.submitBehavior === 'submit' ? false : undefined}
             placeholderTextColor={colors.textMuted}
             cursorColor={colors.brand}
             maxFontSizeMultiplier={MAX_FONT_SCALE}
