@@ -192,6 +192,6 @@ describe('failures', () => {
 
     await pressButton('Try again');
 
-    expect(await screen.findByText('SAR 1,620.00')).toBeOnTheScreen();
+    expect(await screen.findByLabelText(/^Spend SAR 1,620\.00/)).toBeOnTheScreen();
   });
 });
